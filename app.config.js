@@ -1,0 +1,82 @@
+import configPlugins from 'expo/config-plugins.js';
+
+const { AndroidConfig, withEntitlementsPlist, withStringsXml } = configPlugins;
+
+const APP_ID = 'app.mapbasednewsreader';
+// The full name is too long to fit under an icon.
+const HOME_SCREEN_NAME = 'Map News';
+const PRIMARY_COLOR = '#85634A';
+
+const localizedName = (name) => ({ ios: { CFBundleDisplayName: name }, android: { app_name: name } });
+
+/** Alerts are local notifications, but expo-notifications always asks for the push entitlement. */
+const withoutPushEntitlement = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
+const withAndroidHomeScreenName = (config) =>
+  withStringsXml(config, (mod) => {
+    const item = AndroidConfig.Resources.buildResourceItem({ name: 'app_name', value: HOME_SCREEN_NAME });
+    mod.modResults = AndroidConfig.Strings.setStringItem([item], mod.modResults);
+    return mod;
+  });
+
+export default {
+  name: 'Map Based News Reader',
+  slug: 'map-based-news-reader',
+  version: '1.0.0',
+  platforms: ['android', 'ios', 'web'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: {
+    en: localizedName(HOME_SCREEN_NAME),
+    'zh-Hans': localizedName('地图新闻'),
+    'zh-Hant': localizedName('地圖新聞'),
+  },
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { CFBundleDisplayName: HOME_SCREEN_NAME },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: PRIMARY_COLOR,
+    },
+    // Libraries and Expo's template ask for these. The app uses none of them.
+    blockedPermissions: [
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    // Plugins that edit one file run from last to first, so these two have the last word.
+    withoutPushEntitlement,
+    withAndroidHomeScreenName,
+    '@rnmapbox/maps',
+    'expo-sqlite',
+    'expo-background-fetch',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'zh-Hans', 'zh-Hant'] }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: '#F0F0F0',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#000000' },
+      },
+    ],
+  ],
+};
