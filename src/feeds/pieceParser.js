@@ -1,5 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 import { Failure } from '../utils/Failure.js';
+import { ungarble } from './garbledText.js';
 import { MAX_ENTRY_LENGTH, MAX_FIELD_LENGTH } from './limits.js';
 import { decodeEntities } from './plainText.js';
 
@@ -70,7 +71,7 @@ export function pieceParser(expandDeclared) {
     const fields = root.children.map((node) => {
       const [key] = Object.keys(node);
       const { attributes, children } = toElement(node, key);
-      return { key, attributes, text: children.map((child) => child['#text']).join('') };
+      return { key, attributes, text: ungarble(children.map((child) => child['#text']).join('')) };
     });
     return { attributes: root.attributes, fields };
   };

@@ -69,7 +69,7 @@ const tidyLine = (text) =>
     .trim();
 
 /** Cuts text to `maxLength` with an ellipsis, at a space if one is near and never inside a character. */
-export function shorten(text, maxLength) {
+export function cutAtWord(text, maxLength) {
   if (text.length <= maxLength) return text;
   const head = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
   const lastSpace = head.lastIndexOf(' ');

@@ -2,7 +2,7 @@ import { readDate } from './dates.js';
 import { MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH } from './limits.js';
 import { cleanLink, resolveLink } from './links.js';
 import { firstValue } from './pieceParser.js';
-import { plainHeadline, plainParagraphs, shorten } from './plainText.js';
+import { plainHeadline, plainParagraphs, cutAtWord } from './plainText.js';
 
 // Where each value may be, best first. "any:" is any prefix, for the extensions whose prefix varies (atom:, a10:).
 const TITLE = ['title', 'dc:title', 'atom:title'];
@@ -47,11 +47,11 @@ export const baseWithin = (attributes, base) =>
   (attributes['xml:base'] && resolveLink(attributes['xml:base'], base)) || base;
 
 export const readHeadline = ({ text, attributes }) =>
-  shorten(plainHeadline(text, { isLiteral: attributes.type === 'text' }), MAX_TITLE_LENGTH);
+  cutAtWord(plainHeadline(text, { isLiteral: attributes.type === 'text' }), MAX_TITLE_LENGTH);
 
 // Atom's content can also be a picture or a file in base64.
 const readSummary = ({ text, attributes: { type = 'text' } }) =>
-  /text|html/i.test(type) && shorten(plainParagraphs(text), MAX_SUMMARY_LENGTH);
+  /text|html/i.test(type) && cutAtWord(plainParagraphs(text), MAX_SUMMARY_LENGTH);
 
 function readLink({ attributes, fields }, feedBase) {
   const base = baseWithin(attributes, feedBase);
@@ -86,7 +86,7 @@ export function readEntry(entry, { base, language }) {
   const { fields } = entry;
   const summary = firstValue(fields, SUMMARY, readSummary) ?? '';
   // RSS allows an item with a description and no title.
-  const title = firstValue(fields, TITLE, readHeadline) ?? shorten(summary.split('\n', 1)[0], UNTITLED_LENGTH);
+  const title = firstValue(fields, TITLE, readHeadline) ?? cutAtWord(summary.split('\n', 1)[0], UNTITLED_LENGTH);
   if (!title) return null;
 
   const isChinese = /^zh/i.test(language) || (!/^(?:ja|ko)/i.test(language) && looksChinese(title));

@@ -36,8 +36,9 @@ async function readChannels(channels, parse, url) {
 
 /**
  * Reads RSS 2.0, RSS 1.0 or Atom, in slices that leave the screen free. Resolves with
- * `{ title, language, items: [{ title, summary, url, publishedAt, updatedAt }] }`: each story once, in the feed's order,
- * with dates in epoch milliseconds or null. `url` is where the feed came from, after redirects.
+ * `{ title, language, items: [{ title, summary, url, publishedAt, updatedAt }], skipped }`: each story once, in the
+ * feed's order, with dates in epoch milliseconds or null. `skipped` counts the entries that gave no item.
+ * `url` is where the feed came from, after redirects.
  * Fails with `notFeed`, `brokenFeed`, `unknownEncoding`, `tooLarge`, `tooDeep` or `entityExpansion`.
  */
 export async function readFeed(bytes, { url, contentType } = {}) {
@@ -53,5 +54,6 @@ export async function readFeed(bytes, { url, contentType } = {}) {
     const key = item && storyKey(item.url);
     if (item && !stories.has(key)) stories.set(key, item);
   }
-  return { title: feed.title ?? '', language: feed.language, items: [...stories.values()] };
+  const items = [...stories.values()];
+  return { title: feed.title ?? '', language: feed.language, items, skipped: entries.length - items.length };
 }
