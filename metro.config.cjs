@@ -14,4 +14,11 @@ config.resolver.blockList = [
   new RegExp(`^${escaped('scripts')}`),
 ].flat();
 
+// Expo writes EXPO_PUBLIC_ settings into the code that Metro caches, so a changed Mapbox token needs a new cache.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
 module.exports = config;
