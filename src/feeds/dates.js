@@ -52,27 +52,47 @@ const MORNING = /(?:\b|\d)a\.?m\b|上午|凌晨/;
 const OFFSET = /([+-]) ?(\d{1,2}?)(?::?(\d{2}))?(?!\d)/;
 const ZONE_NAME = /\b(?![ap]m\b)[a-z]{2,4}\b|\bz\b/;
 
+// Nearly every date is exactly RFC 822 or ISO 8601, and these two spare it the search through other spellings.
+const RFC_822 = /^(?:[A-Z][a-z]{2}, )?(\d\d?) ([A-Z][a-z]{2}) (\d{4}) (\d\d):(\d\d):(\d\d) (?:GMT|([+-]\d\d)(\d\d))$/;
+const ISO_8601 = /^(\d{4})-(\d\d)-(\d\d)T(\d\d):(\d\d):(\d\d(?:\.\d+)?)(?:Z|([+-]\d\d):(\d\d))$/;
+
+const offsetHours = (hours = '0', minutes = '0') => Number(hours) + (hours[0] === '-' ? -minutes : minutes) / 60;
+
+function epochTime(year, month, day, hour, minute, second, zoneHours) {
+  const dayStart = Date.UTC(year, month - 1, day);
+  // Publishing systems print 1970 or year 1 for "no date".
+  const isDay = year > 1970 && month >= 1 && month <= 12 && day >= 1 && dayStart < Date.UTC(year, month, 1);
+  if (!isDay || hour > 24 || minute > 59 || second >= 61 || Math.abs(zoneHours) > 14) return null;
+  return dayStart + Math.round((((hour - zoneHours) * 60 + Number(minute)) * 60 + Number(second)) * 1000);
+}
+
 function findDay(text) {
   for (const [pattern, toParts] of DAY_SPELLINGS) {
     const match = text.match(pattern);
     if (!match) continue;
     const parts = toParts(match[1], match[2], match[3]);
     if (!parts) return null;
-    const year = Number(parts[0]) + (parts[0].length === 2 ? 2000 : 0);
-    const [month, day] = [Number(parts[1]), Number(parts[2])];
-    const start = Date.UTC(year, month - 1, day);
-    // Publishing systems print 1970 or year 1 for "no date".
-    if (year <= 1970 || new Date(start).getUTCMonth() !== month - 1) return null;
-    return { start, rest: `${text.slice(0, match.index)} ${text.slice(match.index + match[0].length)}` };
+    const [year, month, day] = parts;
+    const rest = `${text.slice(0, match.index)} ${text.slice(match.index + match[0].length)}`;
+    return { year: year.length === 2 ? `20${year}` : year, month, day, rest };
   }
   return null;
 }
 
-function hoursEast(zoneText, isChinese) {
+// US daylight saving runs from the second Sunday of March to the first Sunday of November.
+function isUsSummer({ year, month, day }) {
+  const sundayFrom = (monthIndex, date) =>
+    Date.UTC(year, monthIndex, date + ((7 - new Date(Date.UTC(year, monthIndex, date)).getUTCDay()) % 7));
+  const time = Date.UTC(year, month - 1, day);
+  return time >= sundayFrom(2, 8) && time < sundayFrom(10, 1);
+}
+
+function hoursEast(zoneText, date, isChinese) {
   const offset = zoneText.match(OFFSET);
-  if (offset) return (offset[1] === '-' ? -1 : 1) * (Number(offset[2]) + Number(offset[3] ?? 0) / 60);
+  if (offset) return offsetHours(offset[1] + offset[2], offset[3]);
   const name = zoneText.match(ZONE_NAME)?.[0];
   if (isChinese && (!name || name === 'cst')) return CHINA_HOURS;
+  if (/^[ecmp]t$/.test(name)) return ZONE_HOURS.get(`${name[0]}${isUsSummer(date) ? 'd' : 's'}t`);
   return ZONE_HOURS.get(name) ?? 0;
 }
 
@@ -81,25 +101,43 @@ function hourOfDay(hour, text) {
   return hour === 12 && MORNING.test(text) ? 0 : hour;
 }
 
-/**
- * A date as feeds write them, in epoch milliseconds, or null if it cannot be read.
- * With `isChinese`, "CST" and a missing zone mean China time; otherwise US Central time and UTC.
- */
-export function readDate(written, { isChinese = false } = {}) {
+function readLooseDate(written, isChinese) {
   const tidy = written.replace(/\s+/g, ' ').trim().toLowerCase();
   if (tidy.length > MAX_DATE_LENGTH) return null;
   if (/^1\d{9}(?:\d{3})?$/.test(tidy)) return Number(tidy.padEnd(13, '0'));
 
   const text = tidy.replace(/：/g, ':').replace(COMPACT, '$1 $2:$3:$4').replace(YEAR_LAST, '$1 $4 $3');
-  const day = findDay(text);
-  if (!day) return null;
+  const found = findDay(text);
+  if (!found) return null;
 
-  const clock = day.rest.match(CLOCK);
+  const { year, month, day, rest } = found;
+  const clock = rest.match(CLOCK);
   const [, hour = 0, minute = 0, second = 0, fraction = 0] = clock ?? [];
-  const zoneText = clock ? day.rest.slice(clock.index + clock[0].length) : '';
-  const zone = hoursEast(zoneText, isChinese || /[年月]/.test(text));
-  if (hour > 24 || minute > 59 || second > 60 || Math.abs(zone) > 14) return null;
+  const zone = hoursEast(
+    clock ? rest.slice(clock.index + clock[0].length) : '',
+    found,
+    isChinese || /[年月]/.test(text),
+  );
+  return epochTime(year, month, day, hourOfDay(Number(hour), rest), minute, `${second}.${fraction}`, zone);
+}
 
-  const minutes = (hourOfDay(Number(hour), day.rest) - zone) * 60 + Number(minute);
-  return day.start + Math.round((minutes * 60 + Number(`${second}.${fraction}`)) * 1000);
+/**
+ * A date as feeds write them, in epoch milliseconds, or null if it cannot be read.
+ * With `isChinese`, "CST" and a missing zone mean China time; otherwise US Central time and UTC.
+ */
+export function readDate(written, { isChinese = false } = {}) {
+  const rfc = RFC_822.exec(written);
+  if (rfc)
+    return epochTime(
+      rfc[3],
+      namedMonth(rfc[2].toLowerCase()),
+      rfc[1],
+      rfc[4],
+      rfc[5],
+      rfc[6],
+      offsetHours(rfc[7], rfc[8]),
+    );
+  const iso = ISO_8601.exec(written);
+  if (iso) return epochTime(iso[1], iso[2], iso[3], iso[4], iso[5], iso[6], offsetHours(iso[7], iso[8]));
+  return readLooseDate(written, isChinese);
 }

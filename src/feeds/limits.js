@@ -9,6 +9,7 @@ export const MAX_ENTITY_DEPTH = 10;
 export const MAX_EXPANDED_LENGTH = 1_000_000;
 
 // Text past one of these is left unread, which bounds the time that one item can take.
+export const MAX_FIELDS = 1000;
 export const MAX_FIELD_LENGTH = 16_000;
 export const MAX_ENTRY_LENGTH = 64_000;
 

@@ -1,6 +1,6 @@
 const TRACKING_NAME = new RegExp(
-  '^(?:(?:utm|at|ns|pk|mtm|itm|wt)[_.].*|mc_[ce]id|maca|xtor|ito|cmp|cmpid|ocid|ncid|icid|smid|smtyp|emc|spm|ftag|' +
-    'traffic_source|feedtype|feedname|echobox|fbclid|gclid|dclid|msclkid|yclid|igshid|_ga|_hsenc|_hsmi|mkt_tok)$',
+  '^(?:(?:utm|at|ns|pk|mtm|itm|wt)[_.]|(?:mc_[ce]id|maca|xtor|ito|cmp|cmpid|ocid|ncid|icid|smid|smtyp|emc|spm|ftag|' +
+    'traffic_source|feedtype|feedname|echobox|fbclid|gclid|dclid|msclkid|yclid|igshid|_ga|_hsenc|_hsmi|mkt_tok)(?:=|$))',
   'i',
 );
 // These names can also identify a story, so they go only when their value says "from the feed".
@@ -12,7 +12,7 @@ const DW_STORY = /^(?:[\w-]+\.)?dw\.(?:com|de)\/(?:[^?#]*\/)?((?:a|av|g|live|vid
 
 const MAX_LINK_LENGTH = 4000;
 
-const isTracking = (pair) => TRACKING_NAME.test(pair.split('=', 1)[0]) || FEED_MARKER.test(pair);
+const isTracking = (pair) => TRACKING_NAME.test(pair) || FEED_MARKER.test(pair);
 
 // Works on the text, because URLSearchParams would respell the parameters that stay.
 function keptPairs(mark, pairs) {
@@ -21,8 +21,8 @@ function keptPairs(mark, pairs) {
 }
 
 function withoutTracking(url) {
+  if (!url.includes('?') && !url.includes('#')) return url;
   const [, page, query, anchor] = url.match(/^([^?#]*)\??([^#]*)#?([^]*)$/);
-  if (page === url) return url;
   return page + keptPairs('?', query) + (anchor.includes('=') ? keptPairs('#', anchor) : anchor && `#${anchor}`);
 }
 

@@ -5,7 +5,7 @@ import { decodeFeed } from './decodeFeed.js';
 import { MAX_FEED_BYTES } from './limits.js';
 import { storyKey } from './links.js';
 import { firstValue, pieceParser } from './pieceParser.js';
-import { baseWithin, entryKey, readEntry, readHeadline } from './readEntry.js';
+import { baseWithin, readEntry, readHeadline } from './readEntry.js';
 import { splitFeed } from './splitFeed.js';
 
 const TITLE = ['title'];
@@ -50,7 +50,7 @@ export async function readFeed(bytes, { url, contentType } = {}) {
   const stories = new Map();
   for (const entry of entries) {
     await pace();
-    const item = readEntry(parse(entry, entryKey), feed);
+    const item = readEntry(entry, parse, feed);
     const key = item && storyKey(item.url);
     if (item && !stories.has(key)) stories.set(key, item);
   }

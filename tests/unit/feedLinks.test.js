@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { cleanLink, storyKey } from '../../src/feeds/links.js';
+
+const FEED = 'https://example.com/news/feed.xml';
+const STORY = 'https://example.com/a';
+
+test('removes tracking parameters', () => {
+  for (const ending of [
+    '?utm_source=rss&UTM_Medium=feed',
+    '?at_medium=RSS&amp;amp;at_campaign=rss',
+    '?maca=en-rss-en-world-4025-rdf',
+    '?traffic_source=rss',
+    '?ns_mchannel=rss&ito=1490',
+    '?partner=rss&emc=rss',
+    '?ref=rss&fbclid=1',
+    '?rss=1',
+    '#xtor=RSS-3208',
+    '?wt_mc=rss.a#ref=rss',
+    '?',
+  ]) {
+    assert.equal(cleanLink(STORY + ending), STORY, ending);
+  }
+});
+
+test('keeps what identifies a story, spelled as it was', () => {
+  for (const ending of ['?id=502', '#1094249', '?ref=A1&cid=7', '?q=a+b%20c&copy=1&x', '?item=3', '#/story?id=3']) {
+    assert.equal(cleanLink(STORY + ending), STORY + ending);
+  }
+  assert.equal(cleanLink(`${STORY}?utm_source=x&id=5&at_medium=y#part-2`), `${STORY}?id=5#part-2`);
+});
+
+test('makes a link absolute', () => {
+  assert.equal(cleanLink(' ../a\n', FEED), STORY);
+  assert.equal(cleanLink('HTTPS://EXAMPLE.com:443/a'), STORY);
+  assert.equal(cleanLink('www.example.org/a', FEED), 'https://www.example.org/a');
+  assert.equal(cleanLink('/北京', FEED), 'https://example.com/%E5%8C%97%E4%BA%AC');
+});
+
+test('anything but a web link is null', () => {
+  for (const href of [
+    '',
+    '#',
+    'javascript:alert(1)',
+    'java\nscript:x',
+    'data:text/html,x',
+    'mailto:a@example.com',
+    'https://',
+    null,
+  ]) {
+    assert.equal(cleanLink(href, FEED), null, String(href));
+  }
+  assert.equal(cleanLink('/a'), null);
+});
+
+test('a story keeps its key across schemes and tracking', () => {
+  assert.equal(storyKey('http://example.com/a?utm_source=x'), storyKey(STORY));
+  assert.equal(new Set(['', '?id=1', '?id=2', '#1'].map((ending) => storyKey(STORY + ending))).size, 4);
+});
+
+test('a retitled DW story keeps its key, and the rule is for DW alone', () => {
+  const key = storyKey('https://www.dw.com/en/first-title/a-712?maca=x');
+  assert.equal(storyKey('https://www.dw.com/en/second-title/a-712'), key);
+  assert.notEqual(storyKey('https://www.dw.com/en/first-title/a-713'), key);
+  assert.notEqual(storyKey('https://example.com/x/a-712'), storyKey('https://example.com/y/a-712'));
+});
