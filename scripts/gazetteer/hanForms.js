@@ -12,6 +12,7 @@ export async function readOpenccPairs(name) {
 export async function buildHanForms() {
   const standard = await readOpenccPairs('TSCharacters');
   const regional = new Map([...(await readOpenccPairs('HKVariantsRev')), ...(await readOpenccPairs('TWVariantsRev'))]);
+  regional.delete('著'); // Simplified text keeps it in 著名 and the like.
   const step = (char) => standard.get(char) ?? regional.get(char) ?? char;
   // Some regional forms are also the Simplified form, and so lead back to themselves.
   const simplifiedForms = new Set(standard.values());

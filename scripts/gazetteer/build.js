@@ -1,0 +1,46 @@
+// Builds src/data/generated from the pinned sources. The same sources always give the same files.
+import { buildHanForms } from './hanForms.js';
+import { inGroupsOf, tablePages, writeModule } from './output.js';
+import { prepareSources } from './sources.js';
+
+const PLACES_PER_PAGE = 32;
+
+prepareSources();
+writeModule('hanForms', await buildHanForms());
+
+// These need the packages and the table above, which a static import would look for too early.
+const { nameChineseSeats } = await import('./china.js');
+const { readCountries } = await import('./countries.js');
+const { readGeonames } = await import('./geonames.js');
+const { hanNameStarts, hanNameTable, hanWordTable, readChineseWords } = await import('./hanNames.js');
+const { groupByLatinName, latinNameTable } = await import('./latinNames.js');
+const { assemblePlaces, placeRow } = await import('./places.js');
+const { learnUsage } = await import('./usage.js');
+const { writeVersion } = await import('./version.js');
+const { readVocabulary, vocabularyTable } = await import('./vocabulary.js');
+
+const countries = readCountries();
+const { towns, regions } = readGeonames(new Set(countries.map((place) => place.country)));
+nameChineseSeats(towns);
+const places = await assemblePlaces({ countries, regions, towns });
+writeModule('countries', {
+  COUNTRIES: countries.map(({ country: code, name, nameZh, lat, lng }) => ({ code, name, nameZh, lat, lng })),
+});
+writeModule('places', {
+  PLACES_PER_PAGE,
+  PLACE_PAGES: inGroupsOf(PLACES_PER_PAGE, places.map(placeRow)).map((page) => page.join(';')),
+});
+
+const vocabulary = readVocabulary();
+const latinNamesakes = groupByLatinName(places);
+const usage = learnUsage(latinNamesakes, vocabulary);
+writeModule('latinNames', { LATIN_NAME_PAGES: tablePages(latinNameTable(latinNamesakes, vocabulary, usage)) });
+writeModule('latinWords', { LATIN_WORD_PAGES: tablePages(vocabularyTable(vocabulary, usage)) });
+
+const chineseWords = readChineseWords();
+const hanNames = hanNameTable(places, chineseWords);
+writeModule('hanNames', { HAN_NAME_STARTS: hanNameStarts(hanNames), HAN_NAME_PAGES: tablePages(hanNames) });
+writeModule('hanWords', { HAN_WORD_PAGES: tablePages(hanWordTable(chineseWords, hanNames)) });
+
+writeVersion();
+console.log(`${places.length} places, ${latinNamesakes.size} Latin names, ${hanNames.size} Chinese names`);

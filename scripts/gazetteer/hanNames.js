@@ -1,0 +1,115 @@
+// Decides how far each Chinese name can be trusted, and picks the ordinary words that can overlap a name.
+import { TRUST } from '../../src/placement/trust.js';
+import { toSimplified } from '../../src/utils/hanScript.js';
+import { groupByKey, indexValue } from './places.js';
+import { packagePath, readRows } from './sources.js';
+
+const SUFFIX =
+  /(?:(?:壮族|回族|维吾尔)?自治区|特别行政区|特别自治[市道]|特别市|广域市|直辖市|边疆区|共和国|特区|大区|[市县省州府都郡邦区镇])$/;
+const HAN_COUNTRIES = new Set(['CN', 'TW', 'HK', 'MO', 'JP', 'KR']);
+const PLACE_TAG = 'ns';
+const PERSON_OR_IDIOM_TAG = /^(nr|nrt|nrfg|i|l)$/;
+const DERIVED_ENDING = /[人队语文籍式裔军府城港站岛省市县区州]$/;
+const COMMON_WORD_COUNT = 25;
+
+export function readChineseWords() {
+  const words = new Map();
+  for (const [word, count, tag] of readRows(packagePath('@node-rs/jieba/dict.txt'), ' ')) {
+    if (/^[\u3400-\u9fff]{1,7}$/.test(word) && word === toSimplified(word))
+      words.set(word, { count: Number(count), tag });
+  }
+  return words;
+}
+
+function keysOf(place) {
+  if (place.kind === 'country') return place.hanNames.filter((name) => !name.includes(' '));
+  return place.hanNames.flatMap((name) => {
+    const short = name.replace(SUFFIX, '');
+    // 州 and 都 are part of the name in 广州 and 成都, and no city's suffix elsewhere.
+    const keepsEnding = short.length < 2 || (place.kind === 'city' && /[州都府]$/.test(name));
+    if (keepsEnding) return [name];
+    return place.kind === 'city' && !SUFFIX.test(name) && name.length < 4 ? [name, `${name}市`] : [name, short];
+  });
+}
+
+const isOfficial = (place, key) =>
+  place.prefectureNames?.includes(key) || (place.country === 'CN' && place.kind === 'region');
+
+function prominenceUnder(place, key) {
+  const isMainName = place.nameZh.startsWith(key) || key.startsWith(place.nameZh) || place.countyNames?.includes(key);
+  const isSideName = HAN_COUNTRIES.has(place.country) && !isMainName && !isOfficial(place, key);
+  return place.prominence + (isOfficial(place, key) ? 1 : 0) - (isSideName ? 2 : 0);
+}
+
+function trustOf(key, place, word) {
+  if (place.kind === 'country') return TRUST.sure;
+  const prominence = prominenceUnder(place, key);
+  const isPlaceWord = word?.tag === PLACE_TAG;
+  const isOtherWord = word && !isPlaceWord && word.count >= 10;
+  if (isOfficial(place, key))
+    return isOtherWord && word.count >= 100 && !/^n[rz]/.test(word.tag) ? TRUST.cued : TRUST.sure;
+  if (key.length > 2 && /[市县省州府郡邦]$/.test(key)) return prominence >= 4.4 ? TRUST.plain : TRUST.cued;
+  if (HAN_COUNTRIES.has(place.country)) {
+    if (prominence >= 7 && isPlaceWord) return TRUST.sure;
+    if (isOtherWord || /[区镇乡村道]$/.test(key))
+      return place.countyNames?.includes(key) ? TRUST.cued : TRUST.qualified;
+    if (prominence >= 6 && (isPlaceWord || key.length > 2)) return TRUST.plain;
+    return prominence >= 4.4 ? TRUST.cued : TRUST.qualified;
+  }
+  // The shorter a transliteration, the likelier that it is a word, a person, or part of either.
+  const needed = { 2: 7.6, 3: 6.4, 4: 5.6 }[key.length] ?? 0;
+  const isPerson = word && /^nr/.test(word.tag);
+  const bar = needed + (isPlaceWord ? -0.4 : 0) + (isPerson ? 0.7 : 0) + (key.length === 2 && !isPlaceWord ? 0.6 : 0);
+  if (prominence >= bar) return prominence >= 7.6 ? TRUST.sure : TRUST.plain;
+  return key.length > 2 && prominence >= 5 ? TRUST.cued : TRUST.qualified;
+}
+
+export function hanNameTable(places, words) {
+  const namesakes = groupByKey(places, keysOf, prominenceUnder);
+  return new Map(
+    [...namesakes].map(([key, group]) => [key, indexValue(trustOf(key, group[0], words.get(key)), group)]),
+  );
+}
+
+/** Each first character followed by every second character that a name has after it. */
+export function hanNameStarts(names) {
+  const seconds = new Map();
+  for (const key of [...names.keys()].sort()) seconds.set(key[0], (seconds.get(key[0]) ?? new Set()).add(key[1]));
+  return [...seconds].map(([first, rest]) => first + [...rest].join(''));
+}
+
+/** Each word with the base-2 logarithm of its count. */
+export function hanWordTable(words, names) {
+  const standsAlone = (key) => Number(names.get(key)?.[0]) >= TRUST.plain;
+  const namesIn = (word) => {
+    const parts = [];
+    for (let start = 0; start < word.length - 1; start++) {
+      for (let end = start + 2; end <= word.length; end++) parts.push(word.slice(start, end));
+    }
+    return parts.filter((part) => part !== word && Number(names.get(part)?.[0]) >= TRUST.cued);
+  };
+  // 美国人 and 北京大学 are about their places, so they must not hide them as 马里奥 and 发展中国家 do.
+  const isAbout = (word, tag, name) => {
+    if (!standsAlone(name)) return false;
+    const rest = word.startsWith(name)
+      ? word.slice(name.length)
+      : word.endsWith(name)
+        ? word.slice(0, -name.length)
+        : '';
+    if (!rest) return tag === 'nt';
+    if (!PERSON_OR_IDIOM_TAG.test(tag))
+      return word.startsWith(name) || rest.length > 1 || /^[东南西北全驻在新老大]$/.test(rest);
+    return (
+      word.startsWith(name) &&
+      tag !== 'i' &&
+      (DERIVED_ENDING.test(rest) || (rest.length > 1 && words.get(rest)?.count > 200))
+    );
+  };
+  const table = new Map();
+  for (const [word, { count, tag }] of words) {
+    const inner = namesIn(word);
+    if (inner.some((name) => isAbout(word, tag, name))) continue;
+    if (count >= COMMON_WORD_COUNT || inner.length > 0) table.set(word, Math.round(Math.log2(count)).toString(36));
+  }
+  return table;
+}

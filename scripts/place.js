@@ -1,0 +1,9 @@
+// Places headlines given as JSON lines of { title, summary }.
+import { placeHeadline } from '../src/placement/index.js';
+import { answerJsonLines } from './lib/jsonLines.js';
+
+await answerJsonLines((row) => {
+  const { confidence, place, evidence } = placeHeadline(row ?? {});
+  const { name = null, country = null, lat = null, lng = null, kind = null } = place ?? {};
+  return { placeName: name, country, lat, lng, kind, confidence, evidence };
+});

@@ -1,0 +1,24 @@
+// Chinese words that tell whether a name beside them is a place. Write them in Simplified characters.
+
+// After a name, these make it an outlet, a time zone, a language, a dish or a pact.
+export const NAME_ENDINGS = `
+时间, 时报, 日报, 晚报, 早报, 邮报, 晨报, 商报, 快报, 周刊, 周报, 新闻网, 新闻社, 之音, 之声, 卫视, 经济新闻, 先驱报, 论坛报, 青年报
+有线电视, 广播公司, 杂志, 公约, 协定, 协议书, 议定书, 综合征, 症候群, 烤鸭, 拉面, 炒饭, 啤酒, 料理, 牛肉面, 小吃, 犬, 语(?![音言气])
+`;
+
+// Before or after a doubtful name, these make it a place.
+export const CUES_BEFORE = `
+在, 位于, 城市, 首府, 小镇, 城镇, 重镇, 港口, 抵达, 前往, 飞往, 访问, 袭击, 空袭, 攻占, 东部, 西部, 南部, 北部, 中部, 来自
+`;
+
+export const CUES_AFTER = `
+市(?![场值]), 县, 镇, 乡, 州, 省, 区, 地区, 警方, 机场, 当局, 居民, 附近, 郊, 一带, 发生, 地震, 火山, 车站, 海域, 外海, 港(?![股币])
+`;
+
+// Characters used mostly to spell foreign names. One left over beside a match shows that the name is longer.
+export const TRANSLITERATION_CHARACTERS = `
+斯尔克尼拉夫娃诺科姆洛莉娜妮丝蒂迪塔卡莫兹茨维奥罗鲁雷莱里瓦耶埃艾伦逊森顿曼弗佛基奇希什齐纳萨赫普托穆贝佩波伯恩娅琳蕾
+`;
+
+// Surnames that are seldom words, so that 王宁波 is a person.
+export const SURNAMES = `王李刘陈杨赵吴徐孙朱胡郭罗郑梁宋唐韩冯邓曹彭萧蔡潘袁董蒋杜苏魏吕丁沈姚卢姜崔谭廖范汪邱侯邵孟`;

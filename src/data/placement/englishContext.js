@@ -1,0 +1,131 @@
+// English words that tell whether a name beside them is a place. Case and accents are ignored.
+
+// Before a name, these make it a person.
+export const HONORIFICS = `
+Mr, Mrs, Ms, Miss, Dr, Sir, Dame, Lord, Lady, Prof, Professor, Rev, Reverend, Pastor, Rabbi, Imam, Sheikh, Fr, Saint
+Gov, Governor, Sen, Senator, Rep, Representative, Congressman, Congresswoman, Judge, Justice, Mayor, Sheriff
+President, Chancellor, Premier, Secretary, Speaker, Councillor, Councilman, Councilwoman, Commissioner, Chairman
+Gen, Col, Lt, Capt, Sgt, Cpl, Adm, Sergeant, Officer, Detective, Constable, Trooper, Prince, Princess, Queen, Pope
+coach, actor, actress, singer, rapper, striker, midfielder, goalkeeper, quarterback, spokesman, spokeswoman
+`;
+
+// Well-known places that are first names often enough for any unknown word after them to be a surname.
+export const ALSO_FIRST_NAMES = `
+Paris, Sofia, Jordan, Chad, Georgia, Virginia, Victoria, Sydney, Orlando, Florence, Charlotte, Austin, Brooklyn
+Santiago, Dakota, Carolina, Adelaide, Dallas, Phoenix, Savannah, Regina, Alexandria, Valencia, Lincoln, Hamilton
+Cleveland, Denver, Houston, Washington, Darwin, Salvador, Milan, Geneva, Siena, Kingston, Camden, Devon, Kent, Brittany
+`;
+
+// After a name, these make it a street, an outlet, a team or a prize.
+export const NAME_ENDINGS = `
+Street, Avenue, Ave, Boulevard, Blvd, Rd, Parkway, Turnpike
+Times, Herald, Tribune, Gazette, Journal, Chronicle, Telegraph, Inquirer, Enquirer, Courier, Examiner, Sentinel
+Picayune, Bee, Magazine, Gazeta, Zeitung, Shimbun
+FC, Wanderers, Rovers, Albion, Hotspur, Argyle, Lakers, Celtics, Knicks, Yankees, Mets, Dodgers, Astros, Sox, 49ers
+76ers, Steelers, Packers, Seahawks, Bengals, Buccaneers, Canucks, Canadiens, Oilers, Bruins, Blackhawks, Mavericks
+Clippers, Raptors, Timberwolves, Cavaliers, Pistons, Pacers, Phillies, Orioles, Padres, Marlins, Broncos, Cowboys
+Syndrome, Terrier, Retriever, Spaniel, Marriott
+`;
+
+// The same, but only where a capital letter marks them as part of the name.
+export const CAPITALISED_ENDINGS = `
+Road, St, Drive, Lane, Way, Place, Square, Terrace, Court, Crescent
+Post, Globe, Star, Sun, Mail, Daily, Today, Observer, Standard, Review, Monitor, Mirror, Express, Guardian, News
+Morning, Evening, Weekly, Dispatch, Independent, Free, Press, Echo, Insider
+United, Athletic, Rangers, Bulls, Bears, Cubs, Giants, Jets, Nets, Heat, Magic, Kings, Suns, Spurs, Rockets, Warriors
+Eagles, Chiefs, Patriots, Ravens, Lions, Tigers, Vikings, Saints, Falcons, Panthers, Dolphins, Bills, Browns, Colts
+Titans, Raiders, Rams, Chargers, Cardinals, Braves, Royals, Twins, Mariners, Pirates, Nuggets, Jazz, Thunder, Bucks
+Hawks, Hornets, Penguins, Flyers, Capitals, Commanders, Indians, Super, Knight, Maple
+Convention, Conventions, Protocol, Agreement, Accord, Accords, Treaty, Declaration, Prize, Award, Awards, Consensus
+`;
+
+// Before a name, these make it a storm, a ship or another place.
+export const NAME_OPENINGS = `
+Hurricane, Storm, Typhoon, Cyclone, USS, HMS, HMAS, INS, MV, Lake, Fort, Little, Operation, Hotel, Cafe, Radio
+Real, Inter, Bayern, Borussia, Atletico, Athletic, Sporting, Dynamo, Shakhtar, Olympique, Racing, Eintracht, AC, FC, RB
+`;
+
+// The same, with "of" between: Times of India, Duke of York.
+export const OPENINGS_WITH_OF = `
+Times, Voice, Duke, Duchess, Earl, Countess, Prince, Princess, Marquess, Treaty, Journal, Gulf, Sea, Bay
+`;
+
+// Before a doubtful name, these make it a place.
+export const LOCATIVES = `
+in, near, outside, across, around, throughout, hit, hits, strikes, struck, shakes, rocks, batters, lashes, floods
+devastates, ravages, reaches, visits, evacuates
+`;
+
+export const DIRECTIONS = `
+north, south, east, west, northern, southern, eastern, western, central, northeast, northwest, southeast, southwest
+northeastern, northwestern, southeastern, southwestern, downtown, greater, suburban, rural, metro, occupied
+`;
+
+// With "of": the town of Bucha.
+export const SETTLEMENTS = `city, town, village, port, suburb, resort, capital, borough, township, district, mayor`;
+
+// After a doubtful name, these make it a place, even where the name is an ordinary word.
+export const PLACE_NOUNS = `
+police, council, councillors, councillor, mayor, mayoral, residents, airport, borough, township, firefighters
+magistrates, constabulary, municipality, cathedral
+`;
+
+// The same, except for names that are ordinary words: "Mansfield man", but not "Nice man".
+export const LOCAL_NOUNS = `
+man, woman, men, women, teen, teenager, resident, area, city, town, village, county, district, province, region, state
+school, schools, high, middle, elementary, college, university, hospital, fire, shooting, stabbing, crash, flood
+floods, flooding, earthquake, quake, tornado, wildfire, blast, explosion, riot, riots, massacre, station, port, harbour
+harbor, jail, prison, zoo, mall, church, mosque, library, suburb, neighborhood, neighbourhood, officials, community
+municipal, public, metro, marathon, festival, museum, bridge, beach, unified, board, chamber, regional, international
+`;
+
+// These pick the region over its capital of the same name: "Kharkiv region", "the state of Sao Paulo".
+export const REGION_NOUNS = `region, province, oblast, state, prefecture, governorate, department, canton`;
+
+// Capitalised words that are nobody's surname, so they do not join a place into a longer name.
+export const PROPER_NOUNS = `
+Monday, Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday, January, February, March, July, September, October
+November, December, Christmas, Easter, Halloween, Thanksgiving, Ramadan, Olympics, Olympic, Paralympics, Covid
+Coronavirus, Omicron, Ebola, Zika, Republican, Republicans, Democrat, Democrats, Democratic, Labour, Tory, Muslim
+Muslims, Jewish, Jews, Catholic, Christian, Christians, Hindu, Islamic, Islamist, Black, Latino, Hispanic, Asian
+Gov, Sen, Rep, Uber, Amazon, Tesla, Google, Walmart, Starbucks, Airbnb, Medicaid, Pride, Open, Grand, Senate, House
+`;
+
+// A nationality before these is a language, a dish or a breed.
+export const NOT_NATIONAL = `
+language, speaking, speaker, speakers, translation, lesson, lessons, class, classes, teacher, teachers, word, words
+accent, dub, subtitles, style, cuisine, food, restaurant, restaurants, takeaway, takeout, recipe, recipes, cooking
+dressing, sauce, salad, yogurt, yoghurt, cheese, chocolate, sausage, meatballs, bread, curry, pastry, delight
+shepherd, shepherds, bulldog, bulldogs, terrier, retriever, mastiff, spaniel, setter, zodiac, horoscope
+`;
+
+export const LANGUAGES = `
+English, French, Spanish, German, Italian, Portuguese, Russian, Chinese, Japanese, Korean, Dutch, Greek, Turkish
+Polish, Swedish, Danish, Welsh, Irish, Thai, Vietnamese, Ukrainian, Finnish, Czech, Catalan, Tibetan
+`;
+
+export const LANGUAGE_VERBS = `
+in, into, from, to, speak, speaks, spoke, speaking, learn, learns, learning, teach, teaches, teaching, study, fluent
+`;
+
+// In ALL CAPS, "US" after these is the pronoun.
+export const BEFORE_PRONOUN = `
+tell, let, give, show, send, help, join, follow, contact, make, makes, made, teach, teaches, keep, keeps, save, about
+among, of, for, like, with, between, all
+`;
+
+export const FUNCTION_WORDS = `
+and, or, but, as, at, in, on, to, for, with, by, from, is, are, was, the, a, after, before, while, that
+`;
+
+// Text with more foreign markers than English ones is in another language, where only well-known names count.
+export const ENGLISH_MARKERS = `
+the, of, and, to, for, with, is, are, was, were, from, that, by, at, on, has, have, after, it, his, her, over, into
+says, said, about, amid, against, between, during, under, without, their, its, be, not
+`;
+
+export const FOREIGN_MARKERS = `
+der, das, und, ist, mit, von, fur, auf, im, ein, eine, einen, nicht, sich, dem, den, zu, zum, zur, bei, nach, wird, aus
+el, los, las, del, y, en, que, por, para, con, una, un, se, su, es, la, de
+em, da, dos, nas, com, uma, um, nao, ao, os, e, na, foi, le, les, des, du, et, est, pour, dans, une, sur, il, di, che
+`;

@@ -1,0 +1,235 @@
+// Places that GeoNames' towns and first-level regions lack, or get wrong. A line with the name, country and kind of
+// a generated place replaces it. Populations are rounded, and serve only to rank.
+// name | Chinese name | kind | where it lies, or - | latitude, longitude | population | other names
+export const EXTRA_PLACES = `
+# Cities that are also a country or a territory
+Hong Kong | 香港 | city | HK | 22.32, 114.17 | 7400000 | Hongkong, 香港特区, 香港特别行政区, 中国香港
+Macao | 澳门 | city | MO | 22.2, 113.55 | 680000 | Macau, 澳门特区, 中国澳门
+Singapore | 新加坡 | city | SG | 1.29, 103.85 | 5900000 | 狮城, 星国, 星洲
+
+# Taiwan's cities and counties, each at its seat
+Taipei | 台北 | city | TW | 25.05, 121.53 | 2500000 | 台北市, 北市
+New Taipei | 新北 | city | TW | 25.01, 121.47 | 4000000 | New Taipei City, 新北市
+Taoyuan | 桃园 | city | TW | 24.99, 121.3 | 2300000 | 桃园市, 桃市
+Taichung | 台中 | city | TW | 24.15, 120.68 | 2850000 | 台中市
+Tainan | 台南 | city | TW | 22.99, 120.21 | 1860000 | 台南市
+Kaohsiung | 高雄 | city | TW | 22.62, 120.31 | 2730000 | 高雄市
+Keelung | 基隆 | city | TW | 25.13, 121.74 | 360000 | 基隆市
+Hsinchu | 新竹 | city | TW | 24.8, 120.97 | 450000 | 新竹市, 新竹县, 竹市, 竹县
+Miaoli | 苗栗 | city | TW | 24.56, 120.82 | 530000 | 苗栗县, 苗县
+Changhua | 彰化 | city | TW | 24.07, 120.56 | 1230000 | 彰化县, 彰县
+Nantou | 南投 | city | TW | 23.92, 120.66 | 470000 | 南投县, 投县
+Chiayi | 嘉义 | city | TW | 23.48, 120.45 | 740000 | 嘉义市, 嘉义县, 嘉市, 嘉县
+Pingtung | 屏东 | city | TW | 22.67, 120.49 | 790000 | 屏东县, 屏县
+Yilan | 宜兰 | city | TW | 24.76, 121.75 | 450000 | 宜兰县, 宜县
+Hualien | 花莲 | city | TW | 23.98, 121.6 | 320000 | 花莲县, 花县
+Taitung | 台东 | city | TW | 22.76, 121.14 | 210000 | 台东县
+Yunlin | 云林 | region | TW | 23.71, 120.45 | 660000 | 云林县, 云县府
+Penghu | 澎湖 | region | TW | 23.57, 119.59 | 108000 | 澎湖县, 澎县
+Kinmen | 金门 | region | TW | 24.44, 118.33 | 144000 | Quemoy, 金门县
+Matsu Islands | 马祖 | region | TW | 26.16, 119.94 | 14000 | Matsu, 连江县
+
+# Towns and sites in Taiwan
+Zhubei | 竹北 | city | Hsinchu, TW | 24.84, 121.01 | 215000
+Zhongli | 中坜 | city | Taoyuan, TW | 24.96, 121.22 | 430000
+Tamsui | 淡水区 | city | New Taipei, TW | 25.17, 121.44 | 195000
+Lukang | 鹿港 | city | Changhua, TW | 24.06, 120.43 | 85000
+Luodong | 罗东 | city | Yilan, TW | 24.68, 121.77 | 70000
+Beigang | 北港 | city | Yunlin, TW | 23.57, 120.3 | 38000
+Kenting | 垦丁 | region | Pingtung, TW | 21.95, 120.8 | 2000
+Alishan | 阿里山 | region | Chiayi, TW | 23.51, 120.8 | 5000
+Sun Moon Lake | 日月潭 | region | Nantou, TW | 23.86, 120.92 | 2000
+Taroko | 太鲁阁 | region | Hualien, TW | 24.16, 121.62 | 1000
+Orchid Island | 兰屿 | region | Taitung, TW | 22.05, 121.54 | 5000
+Lyudao | 绿岛 | region | Taitung, TW | 22.66, 121.49 | 4000
+Xiaoliuqiu | 小琉球 | region | Pingtung, TW | 22.34, 120.37 | 12000
+
+# Asia
+Xiong'an | 雄安 | city | Hebei, CN | 39.05, 115.9 | 1300000 | 雄安新区
+Pudong | 浦东 | city | Shanghai, CN | 31.22, 121.54 | 5700000
+Boao | 博鳌 | city | Hainan, CN | 19.16, 110.58 | 30000
+Greater Bay Area | 粤港澳大湾区 | region | CN | 22.7, 113.6 | 86000000 | 大湾区, 粤港澳, Pearl River Delta, 珠三角
+Yangtze River Delta | 长三角 | region | CN | 31.3, 120.3 | 150000000
+Kowloon | 九龙 | city | Hong Kong, HK | 22.32, 114.18 | 2200000
+Kyushu | 九州岛 | region | JP | 32.6, 130.9 | 12600000 | 九州地区, 日本九州
+Noto Peninsula | 能登半岛 | region | JP | 37.25, 136.95 | 170000 | 能登
+Mount Fuji | 富士山 | region | JP | 35.36, 138.73 | 0
+Panmunjom | 板门店 | region | KR | 37.96, 126.68 | 0
+Mount Everest | 珠穆朗玛峰 | region | NP | 27.99, 86.93 | 0 | Everest, 珠峰, 圣母峰
+Ladakh | 拉达克 | region | IN | 34.2, 77.6 | 290000
+Pahalgam | 帕哈尔加姆 | city | Jammu and Kashmir, IN | 34.02, 75.33 | 9000
+Waziristan | 瓦济里斯坦 | region | PK | 32.6, 69.9 | 1500000
+Sumatra | 苏门答腊 | region | ID | -0.5, 101.5 | 60000000 | 苏门答腊岛
+Java Island | 爪哇岛 | region | ID | -7.3, 110 | 150000000 | 爪哇, island of Java
+Sulawesi | 苏拉威西 | region | ID | -2, 120.3 | 20000000
+Borneo | 婆罗洲 | region | ID | 0.5, 114 | 23000000 | Kalimantan, 加里曼丹
+Lombok | 龙目岛 | region | ID | -8.6, 116.35 | 3900000
+Luzon | 吕宋岛 | region | PH | 16.2, 121 | 64000000 | 吕宋
+Mindanao | 棉兰老岛 | region | PH | 7.8, 125 | 27000000 | 民答那峨岛, 民答那峨, 棉兰老
+Nagorno-Karabakh | 纳戈尔诺-卡拉巴赫 | region | AZ | 39.82, 46.75 | 120000 | Karabakh, 纳卡地区
+
+# Middle East and Africa
+Golan Heights | 戈兰高地 | region | SY | 33, 35.75 | 50000 | Golan
+Sinai | 西奈半岛 | region | EG | 29.5, 33.8 | 600000 | 西奈
+Suez Canal | 苏伊士运河 | region | EG | 30.6, 32.33 | 0
+Bekaa Valley | 贝卡谷地 | region | LB | 33.85, 35.95 | 500000 | Bekaa
+Nuseirat | 努赛赖特 | city | Gaza Strip, PS | 31.45, 34.39 | 85000
+Huwara | 胡瓦拉 | city | West Bank, PS | 32.15, 35.26 | 7000 | Hawara, Huwwara
+Fordow | 福尔多 | region | IR | 34.88, 50.99 | 0 | Fordo
+Kharg Island | 哈尔克岛 | region | IR | 29.25, 50.31 | 8000 | 哈格岛
+Iraqi Kurdistan | 伊拉克库尔德斯坦 | region | IQ | 36.3, 44.3 | 6500000 | Kurdistan
+Darfur | 达尔富尔 | region | SD | 13.5, 24.3 | 9500000 | 达佛
+Kordofan | 科尔多凡 | region | SD | 12.7, 30 | 6000000
+Somaliland | 索马里兰 | region | SO | 9.6, 46 | 5700000 | 索马利兰
+Puntland | 邦特兰 | region | SO | 9, 49.5 | 4300000
+Niger Delta | 尼日尔三角洲 | region | NG | 5.2, 6.3 | 30000000
+Zanzibar | 桑给巴尔 | region | TZ | -6.13, 39.32 | 1900000
+Mount Kilimanjaro | 乞力马扎罗山 | region | TZ | -3.07, 37.35 | 0 | Kilimanjaro
+
+# Europe
+Donbas | 顿巴斯 | region | UA | 48.3, 38.3 | 6000000 | Donbass, 乌东
+Chernobyl | 切尔诺贝利 | city | UA | 51.28, 30.22 | 1000 | Chornobyl, 车诺比
+Transnistria | 德涅斯特河沿岸 | region | MD | 47.2, 29.3 | 460000
+South Ossetia | 南奥塞梯 | region | GE | 42.35, 44 | 55000
+Siberia | 西伯利亚 | region | RU | 60, 100 | 35000000
+Mallorca | 马略卡岛 | region | ES | 39.6, 2.95 | 940000 | Majorca
+Tenerife | 特内里费岛 | region | ES | 28.27, -16.6 | 950000
+Gran Canaria | 大加那利岛 | region | ES | 27.96, -15.6 | 860000
+Lanzarote | 兰萨罗特岛 | region | ES | 29.03, -13.64 | 155000
+Algarve | 阿尔加维 | region | PT | 37.2, -8.2 | 470000
+Provence | 普罗旺斯 | region | FR | 43.8, 5.8 | 5000000
+French Riviera | 蔚蓝海岸 | region | FR | 43.6, 7 | 2000000
+Mont Blanc | 勃朗峰 | region | FR | 45.83, 6.87 | 0 | 白朗峰
+Mount Etna | 埃特纳火山 | region | IT | 37.75, 14.99 | 0 | Etna
+Pompeii | 庞贝 | region | IT | 40.75, 14.49 | 0
+Lesbos | 莱斯沃斯岛 | region | GR | 39.2, 26.3 | 84000 | Lesvos
+Santorini | 圣托里尼 | region | GR | 36.4, 25.44 | 15000
+Auschwitz | 奥斯威辛 | region | PL | 50.03, 19.2 | 0
+Lapland | 拉普兰 | region | FI | 67.7, 26.3 | 176000
+Yorkshire | 约克郡 | region | England, GB | 53.95, -1.3 | 5400000
+Kent | 肯特郡 | region | England, GB | 51.2, 0.73 | 1850000
+Essex | 埃塞克斯郡 | region | England, GB | 51.8, 0.6 | 1850000
+Surrey | 萨里郡 | region | England, GB | 51.27, -0.42 | 1200000
+Sussex | 萨塞克斯 | region | England, GB | 50.95, -0.15 | 1700000
+Hampshire | 汉普郡 | region | England, GB | 51.05, -1.3 | 1850000
+Devon | 德文郡 | region | England, GB | 50.72, -3.8 | 1200000
+Cornwall | 康沃尔郡 | region | England, GB | 50.4, -4.9 | 570000
+Dorset | 多塞特郡 | region | England, GB | 50.8, -2.3 | 780000
+Somerset | 萨默塞特郡 | region | England, GB | 51.1, -2.95 | 970000
+Wiltshire | 威尔特郡 | region | England, GB | 51.3, -1.93 | 740000
+Norfolk | 诺福克郡 | region | England, GB | 52.67, 0.95 | 920000
+Suffolk | 萨福克郡 | region | England, GB | 52.2, 1 | 760000
+Cambridgeshire | 剑桥郡 | region | England, GB | 52.35, 0.05 | 890000
+Oxfordshire | 牛津郡 | region | England, GB | 51.8, -1.3 | 730000
+Hertfordshire | 赫特福德郡 | region | England, GB | 51.82, -0.23 | 1200000
+Bedfordshire | 贝德福德郡 | region | England, GB | 52.05, -0.45 | 700000
+Buckinghamshire | 白金汉郡 | region | England, GB | 51.8, -0.8 | 840000
+Gloucestershire | 格洛斯特郡 | region | England, GB | 51.83, -2.2 | 940000
+Worcestershire | 伍斯特郡 | region | England, GB | 52.2, -2.2 | 600000
+Herefordshire | 赫里福德郡 | region | England, GB | 52.08, -2.75 | 190000
+Warwickshire | 沃里克郡 | region | England, GB | 52.3, -1.55 | 600000
+Northamptonshire | 北安普敦郡 | region | England, GB | 52.3, -0.87 | 790000
+Leicestershire | 莱斯特郡 | region | England, GB | 52.68, -1.13 | 1080000
+Lincolnshire | 林肯郡 | region | England, GB | 53.1, -0.2 | 1100000
+Nottinghamshire | 诺丁汉郡 | region | England, GB | 53.13, -1 | 1150000
+Derbyshire | 德比郡 | region | England, GB | 53.13, -1.6 | 1060000
+Staffordshire | 斯塔福德郡 | region | England, GB | 52.85, -2.03 | 1130000
+Shropshire | 什罗普郡 | region | England, GB | 52.63, -2.73 | 510000
+Cheshire | 柴郡 | region | England, GB | 53.2, -2.55 | 1100000
+Lancashire | 兰开夏郡 | region | England, GB | 53.83, -2.6 | 1530000
+Merseyside | 默西塞德郡 | region | England, GB | 53.43, -2.95 | 1420000
+Cumbria | 坎布里亚郡 | region | England, GB | 54.55, -2.9 | 500000 | Lake District
+Northumberland | 诺森伯兰郡 | region | England, GB | 55.2, -2.05 | 320000
+County Durham | 达勒姆郡 | region | England, GB | 54.7, -1.8 | 870000
+Teesside | 蒂赛德 | region | England, GB | 54.58, -1.23 | 380000
+West Midlands | 西米德兰兹 | region | England, GB | 52.48, -1.95 | 2900000
+Isle of Wight | 怀特岛 | region | England, GB | 50.68, -1.3 | 140000
+Stonehenge | 巨石阵 | region | England, GB | 51.18, -1.83 | 0
+Aberdeenshire | 阿伯丁郡 | region | Scotland, GB | 57.25, -2.6 | 260000
+Shetland | 设得兰群岛 | region | Scotland, GB | 60.3, -1.3 | 23000
+Orkney | 奥克尼群岛 | region | Scotland, GB | 59, -3.1 | 22000
+Pembrokeshire | 彭布罗克郡 | region | Wales, GB | 51.85, -4.9 | 125000
+Anglesey | 安格尔西岛 | region | Wales, GB | 53.28, -4.35 | 69000
+Donegal | 多尼戈尔郡 | region | IE | 54.9, -8 | 167000
+
+# The Americas and Oceania
+Silicon Valley | 硅谷 | region | California, US | 37.39, -122.06 | 3000000 | 矽谷
+Bay Area | 旧金山湾区 | region | California, US | 37.7, -122.2 | 7600000
+Orange County | 橙县 | region | California, US | 33.7, -117.77 | 3100000
+Death Valley | 死亡谷 | region | California, US | 36.5, -117.08 | 0
+Yosemite | 约塞米蒂 | region | California, US | 37.85, -119.55 | 0 | 优胜美地
+Lake Tahoe | 太浩湖 | region | US | 39.09, -120.04 | 50000 | Tahoe
+Yellowstone | 黄石公园 | region | US | 44.6, -110.5 | 0 | 黄石国家公园
+Grand Canyon | 科罗拉多大峡谷 | region | Arizona, US | 36.1, -112.11 | 0
+Maricopa County | 马里科帕县 | region | Arizona, US | 33.35, -112.49 | 4500000
+Miami-Dade | 迈阿密-戴德县 | region | Florida, US | 25.61, -80.5 | 2700000
+Everglades | 大沼泽地 | region | Florida, US | 25.7, -80.9 | 0
+Florida Keys | 佛罗里达群岛 | region | Florida, US | 24.7, -81.1 | 80000
+Long Island | 长岛 | region | New York, US, region | 40.8, -73.2 | 2900000
+Cape Cod | 科德角 | region | Massachusetts, US | 41.68, -70.2 | 230000
+Martha's Vineyard | 马撒葡萄园岛 | region | Massachusetts, US | 41.39, -70.62 | 20000
+Maui | 毛伊岛 | region | Hawaii, US | 20.8, -156.33 | 165000 | 茂宜岛
+Oahu | 瓦胡岛 | region | Hawaii, US | 21.47, -157.98 | 1000000 | 欧胡岛
+Kilauea | 基拉韦厄火山 | region | Hawaii, US | 19.42, -155.29 | 0
+New England | 新英格兰 | region | US | 43.6, -71.6 | 15000000
+Midwest | 美国中西部 | region | US | 42, -90 | 69000000
+Appalachia | 阿巴拉契亚 | region | US | 37.8, -81.5 | 26000000
+Pacific Northwest | 太平洋西北地区 | region | US | 45.8, -121 | 14000000
+Navajo Nation | 纳瓦霍族保留地 | region | US | 36.1, -109.6 | 165000
+Guantanamo Bay | 关塔那摩湾 | region | CU | 19.9, -75.15 | 6000 | Guantanamo, 关塔那摩, 关达那摩
+Panama Canal | 巴拿马运河 | region | PA | 9.12, -79.75 | 0
+Darien Gap | 达连隘口 | region | PA | 7.9, -77.5 | 0
+Amazon rainforest | 亚马孙雨林 | region | BR | -4, -62 | 0 | Amazon rain forest, Amazon River, Amazon basin, Amazonia, 亚马逊雨林
+Patagonia | 巴塔哥尼亚 | region | AR | -45, -69 | 2400000
+Galapagos | 加拉帕戈斯群岛 | region | EC | -0.6, -90.5 | 33000 | 加拉巴哥群岛
+Machu Picchu | 马丘比丘 | region | PE | -13.16, -72.55 | 0
+Easter Island | 复活节岛 | region | CL | -27.12, -109.35 | 8000
+Great Barrier Reef | 大堡礁 | region | AU | -18.3, 147.7 | 0
+Bondi | 邦迪 | city | Sydney, AU | -33.89, 151.27 | 22000 | Bondi Beach, 邦迪海滩, 邦代海滩
+Uluru | 乌鲁鲁 | region | AU | -25.34, 131.04 | 0
+
+# Seas, and islands that several countries claim
+South China Sea | 南海 | region | - | 13, 114 | 0 | 南中国海, West Philippine Sea
+East China Sea | 东海 | region | - | 29, 125.5 | 0
+Yellow Sea | 黄海 | region | - | 35.5, 123.5 | 0
+Sea of Japan | 日本海 | region | - | 40, 135 | 0
+Taiwan Strait | 台湾海峡 | region | - | 24.3, 119.6 | 0
+Bashi Channel | 巴士海峡 | region | - | 21.4, 121.3 | 0
+Scarborough Shoal | 黄岩岛 | region | - | 15.18, 117.77 | 0
+Second Thomas Shoal | 仁爱礁 | region | - | 9.73, 115.87 | 0 | Ayungin Shoal
+Spratly Islands | 南沙群岛 | region | - | 10, 114 | 0 | Spratlys
+Paracel Islands | 西沙群岛 | region | - | 16.6, 112 | 0 | Paracels
+Senkaku Islands | 钓鱼岛 | region | - | 25.75, 123.48 | 0 | Senkakus, Diaoyu Islands, 钓鱼台列屿, 尖阁诸岛
+Strait of Malacca | 马六甲海峡 | region | - | 3.5, 100.2 | 0 | Malacca Strait, 麻六甲海峡
+Bay of Bengal | 孟加拉湾 | region | - | 15, 88 | 0
+Andaman Sea | 安达曼海 | region | - | 11, 96 | 0
+Arabian Sea | 阿拉伯海 | region | - | 15, 64 | 0
+Indian Ocean | 印度洋 | region | - | -15, 78 | 0
+Persian Gulf | 波斯湾 | region | - | 27, 51.5 | 0 | Arabian Gulf
+Strait of Hormuz | 霍尔木兹海峡 | region | - | 26.55, 56.4 | 0 | Hormuz, 荷莫兹海峡, 荷姆兹海峡, 荷莫兹, 霍尔木兹
+Gulf of Oman | 阿曼湾 | region | - | 24.7, 58.5 | 0
+Gulf of Aden | 亚丁湾 | region | - | 12.3, 47.5 | 0
+Red Sea | 红海 | region | - | 20, 38.6 | 0
+Bab el-Mandeb | 曼德海峡 | region | - | 12.6, 43.35 | 0
+Dead Sea | 死海 | region | - | 31.5, 35.5 | 0
+Mediterranean Sea | 地中海 | region | - | 35, 18 | 0
+Aegean Sea | 爱琴海 | region | - | 38.5, 25.2 | 0 | Aegean
+Adriatic Sea | 亚得里亚海 | region | - | 42.8, 15.5 | 0 | Adriatic
+Black Sea | 黑海 | region | - | 43.2, 34 | 0
+Sea of Azov | 亚速海 | region | - | 46.1, 36.7 | 0
+Caspian Sea | 里海 | region | - | 41.5, 50.7 | 0 | Caspian
+Baltic Sea | 波罗的海 | region | - | 57, 19.3 | 0
+Gulf of Finland | 芬兰湾 | region | - | 59.85, 25.5 | 0
+North Sea | 欧洲北海 | region | - | 56, 3 | 0
+Irish Sea | 爱尔兰海 | region | - | 53.7, -5 | 0
+English Channel | 英吉利海峡 | region | - | 50.2, -0.8 | 0 | 英伦海峡
+Strait of Gibraltar | 直布罗陀海峡 | region | - | 35.96, -5.6 | 0
+Barents Sea | 巴伦支海 | region | - | 74, 38 | 0
+Arctic Ocean | 北冰洋 | region | - | 82, 0 | 0
+Bering Sea | 白令海 | region | - | 58, -177 | 0 | Bering Strait, 白令海峡
+Gulf of Mexico | 墨西哥湾 | region | - | 25, -90 | 0 | Gulf of America
+Caribbean Sea | 加勒比海 | region | - | 15, -75 | 0
+Gulf of Guinea | 几内亚湾 | region | - | 2.5, 3.5 | 0
+Lake Victoria | 维多利亚湖 | region | - | -1.1, 32.9 | 0
+Lake Chad | 乍得湖 | region | - | 13.1, 14.3 | 0
+`;

@@ -1,0 +1,86 @@
+// One-character forms such as 美 and 俄. Each is an everyday character too, so it counts only in a known pattern.
+import * as FORMS from '../data/placement/chineseAbbreviations.js';
+import { cutAround, isHanAt, wordWeight } from './hanBoundaries.js';
+import { definitionsOf, listOf } from './lists.js';
+import { lazy } from './memoize.js';
+import { createMention } from './mention.js';
+import { ROLE } from './overlay.js';
+import { findPlace } from './places.js';
+import { TRUST } from './trust.js';
+
+const WEIGHT = { run: 9, withFollower: 10, withLeader: 9, alone: 15 };
+const AFTER_NUMBER = /[\d一二三四五六七八九十百千万两几今昨明翌每当近连次周]/;
+
+const forms = lazy(() => {
+  const references = new Map(
+    definitionsOf(FORMS.CHARACTERS).flatMap(({ subject, items }) => items.map((char) => [char, subject])),
+  );
+  const alternatives = (text) =>
+    listOf(text)
+      .sort((a, b) => b.length - a.length)
+      .join('|');
+  return {
+    references,
+    anyCharacter: new RegExp(`[${[...references.keys()].join('')}]+`, 'g'),
+    follower: new RegExp(`(?:${alternatives(FORMS.FOLLOWERS)})`, 'y'),
+    leaders: new Set(listOf(FORMS.LEADERS)),
+    distinctive: new Set(listOf(FORMS.DISTINCTIVE)),
+    everyday: new Set(listOf(FORMS.EVERYDAY)),
+    notRuns: new Set(listOf(FORMS.NOT_RUNS)),
+  };
+});
+
+function isRunOfPlaces(text, start, end) {
+  const run = text.slice(start, end);
+  const { notRuns, everyday } = forms();
+  if (new Set(run).size < run.length || notRuns.has(run)) return false;
+  if (everyday.has(run[0]) && everyday.has(run[run.length - 1]) && run.length === 2) return false;
+  return cutAround(text, start, end, WEIGHT.run + run.length) !== null;
+}
+
+function isPlaceByItself(text, at) {
+  const { follower, leaders, distinctive, everyday } = forms();
+  const char = text[at];
+  const startsClause = !isHanAt(text, at - 1);
+  follower.lastIndex = at + 1;
+  const followed = follower.exec(text)?.[0];
+  if (followed && (startsClause || !everyday.has(char) || followed.length > 1)) {
+    const weight = Math.max(WEIGHT.withFollower, wordWeight(followed) - 2);
+    if (cutAround(text, at, at + 1 + followed.length, weight)) return true;
+  }
+  if (everyday.has(char)) return false;
+  if (leaders.has(text[at - 1]) && cutAround(text, at - 1, at + 1, WEIGHT.withLeader)) return true;
+  if (!distinctive.has(char) || !startsClause || !isHanAt(text, at + 1)) return false;
+  return cutAround(text, at, at + 1, WEIGHT.alone) !== null;
+}
+
+/** The spans within one unbroken row of such characters that stand for places. */
+function spanOfPlaces(text, start, end) {
+  for (let length = Math.min(end - start, 4); length > 1; length--) {
+    for (let at = start; at + length <= end; at++) {
+      if (isRunOfPlaces(text, at, at + length)) return [at, at + length];
+    }
+  }
+  for (let at = end - 1; at >= start; at--) {
+    if (isPlaceByItself(text, at)) return [at, at + 1];
+  }
+  return null;
+}
+
+/** `unmatched` is `text` with the characters of longer names blanked out. */
+export function findHanAbbreviations(text, unmatched) {
+  const { anyCharacter, references } = forms();
+  const mentions = [];
+  anyCharacter.lastIndex = 0;
+  for (let row = anyCharacter.exec(unmatched); row; row = anyCharacter.exec(unmatched)) {
+    const isDate = text[row.index] === '日' && AFTER_NUMBER.test(text[row.index - 1] ?? '');
+    const span = spanOfPlaces(text, row.index + Number(isDate), row.index + row[0].length);
+    for (let at = span?.[0]; span && at < span[1]; at++) {
+      const places = () => [findPlace(references.get(text[at]))];
+      mentions.push(
+        createMention({ key: text[at], role: ROLE.alias, trust: TRUST.sure, isListed: true, places }, ...span),
+      );
+    }
+  }
+  return mentions;
+}

@@ -1,0 +1,110 @@
+// Finds Chinese names, and judges each by the characters around it.
+import * as CONTEXT from '../data/placement/chineseContext.js';
+import { toSimplified } from '../utils/hanScript.js';
+import { findHanAbbreviations } from './hanAbbreviations.js';
+import { cutAround } from './hanBoundaries.js';
+import { hanSecondCharacters, lookUpHan } from './lexicon.js';
+import { listOf } from './lists.js';
+import { lazy } from './memoize.js';
+import { createMention, NEEDS } from './mention.js';
+import { ROLE } from './overlay.js';
+import { TRUST } from './trust.js';
+
+const DROP = -1;
+const NATIVE_NAMES = new Set(['CN', 'TW', 'HK', 'MO', 'JP', 'KR', 'KP']);
+const NAME_DOT = /[·•‧・．]/;
+const WEIGHT_BY_TRUST = [5, 7, 10, 13];
+const LONGEST_CUE = 4;
+const STREET = /^[东西南北中]?[一二三四五]?(?:路(?![线透段面上过况易人])|大道|大街|街(?![头道区坊]))/;
+
+const context = lazy(() => {
+  const anyOf = (text) => `(?:${listOf(text).join('|')})`;
+  const characters = (text) => new Set(text.replace(/\s/g, ''));
+  return {
+    borrowing: new RegExp(`^${anyOf(CONTEXT.NAME_ENDINGS)}`),
+    cueAfter: new RegExp(`^${anyOf(CONTEXT.CUES_AFTER)}`),
+    cueBefore: new RegExp(`${anyOf(CONTEXT.CUES_BEFORE)}$`),
+    transliteration: characters(CONTEXT.TRANSLITERATION_CHARACTERS),
+    surnames: characters(CONTEXT.SURNAMES),
+  };
+});
+
+function isInWorkTitle(text, at) {
+  const opening = text.lastIndexOf('《', at);
+  return opening >= 0 && text.indexOf('》', opening) > at;
+}
+
+function isPartOfPersonName(text, { entry, start, end, cut }) {
+  const { transliteration, surnames } = context();
+  const [likeliest] = entry.places();
+  if (NATIVE_NAMES.has(likeliest.country)) {
+    return end - start === 2 && likeliest.kind !== 'country' && cut.isLoneBefore && surnames.has(text[start - 1]);
+  }
+  const isDistinct =
+    entry.trust === TRUST.sure && (end - start > 3 || (likeliest.kind === 'country' && end - start > 2));
+  if (isDistinct || (likeliest.kind === 'country' && text[end - 1] === '国')) return false;
+  if (NAME_DOT.test(text[start - 1] ?? '') || NAME_DOT.test(text[end] ?? '')) return true;
+  return (
+    (cut.isLoneBefore && transliteration.has(text[start - 1])) || (cut.isLoneAfter && transliteration.has(text[end]))
+  );
+}
+
+function needsOf(text, match) {
+  const { entry, start, end } = match;
+  if (entry.role === ROLE.notPlace || entry.places().length === 0) return DROP;
+  if (entry.role === ROLE.hint) return NEEDS.nothing;
+  const { borrowing, cueAfter, cueBefore } = context();
+  const after = text.slice(end, end + 2 * LONGEST_CUE);
+  if (isInWorkTitle(text, start) || borrowing.test(after)) return DROP;
+  if (entry.role !== ROLE.name) return entry.role === ROLE.sharedAlias ? NEEDS.country : NEEDS.nothing;
+  const isNative = NATIVE_NAMES.has(entry.places()[0].country);
+  if ((isNative && entry.places()[0].kind !== 'country' && STREET.test(after)) || isPartOfPersonName(text, match))
+    return DROP;
+  if (entry.trust >= TRUST.plain) return NEEDS.nothing;
+
+  const isCued = cueAfter.test(after) || cueBefore.test(text.slice(Math.max(0, start - LONGEST_CUE), start));
+  if (entry.trust === TRUST.cued) {
+    if (isCued && (end - start > 2 || entry.isListed || entry.places()[0].prominence >= 6)) return NEEDS.nothing;
+    return isNative && !isCued ? NEEDS.region : NEEDS.country;
+  }
+  if (isNative) return isCued || end - start > 2 ? NEEDS.region : NEEDS.qualifier;
+  return isCued || end - start > 3 ? NEEDS.country : NEEDS.qualifier;
+}
+
+/** The longest entry at `start` that is not cut through by ordinary words. */
+function longestMatchAt(text, start) {
+  const found = [];
+  for (let end = start + 2; end <= text.length; end++) {
+    const { entry, continues } = lookUpHan(text.slice(start, end));
+    if (entry) found.push(entry);
+    if (!continues) break;
+  }
+  while (found.length > 0) {
+    const entry = found.pop();
+    const end = start + entry.key.length;
+    // A doubtful long form, such as 南京西, must not hide a trusted short one.
+    if (entry.trust < TRUST.plain && found.some((shorter) => shorter.trust === TRUST.sure) && entry.key.length < 4)
+      continue;
+    const cut = cutAround(text, start, end, WEIGHT_BY_TRUST[entry.trust] + 2 * (entry.key.length - 2));
+    if (cut) return { entry, start, end, cut };
+  }
+  return null;
+}
+
+export function findHanMentions(source) {
+  const text = toSimplified(source);
+  const seconds = hanSecondCharacters();
+  const mentions = [];
+  let unmatched = '';
+  for (let at = 0; at < text.length - 1; at++) {
+    if (!seconds.get(text[at])?.includes(text[at + 1])) continue;
+    const match = longestMatchAt(text, at);
+    if (!match) continue;
+    const needs = needsOf(text, match);
+    if (needs !== DROP) mentions.push(createMention(match.entry, at, match.end, needs));
+    if (match.entry.trust < TRUST.plain && needs !== NEEDS.nothing) continue;
+    unmatched += text.slice(unmatched.length, at) + ' '.repeat(match.end - at);
+    at = match.end - 1;
+  }
+  return [...mentions, ...findHanAbbreviations(text, unmatched + text.slice(unmatched.length))];
+}

@@ -1,0 +1,46 @@
+// Text in, place and confidence out. docs/placement.md explains the rules.
+import { chineseLabel } from './labels.js';
+import { NEEDS } from './mention.js';
+import { findMentions, hasOtherSense, withoutOtherSenses } from './mentions.js';
+import { resolveNamesakes } from './namesakes.js';
+import { ROLE } from './overlay.js';
+import { rankMentions } from './ranking.js';
+import { TRUST } from './trust.js';
+
+// News names its place early, and a feed that sends whole articles must not stall a refresh.
+const LONGEST_TITLE = 500;
+const LONGEST_SUMMARY = 1000;
+
+const opening = (text, length) => (typeof text === 'string' ? text.slice(0, length) : '');
+
+function isBeyondDoubt(mention) {
+  const { role, trust, needs, places } = mention;
+  if (role === ROLE.hint) return true;
+  if (trust < TRUST.sure || needs !== NEEDS.nothing || hasOtherSense(mention)) return false;
+  return places.length === 1 || (places[0].kind === 'country' && places[1].kind === 'city');
+}
+
+function chooseMention(fields) {
+  const inTitle = findMentions(fields.title, 'title');
+  // Most titles settle the matter, and skipping their summaries saves most of the work.
+  const isSettled = inTitle.some((mention) => mention.role !== ROLE.hint) && inTitle.every(isBeyondDoubt);
+  const mentions = isSettled || !fields.summary ? inTitle : [...inTitle, ...findMentions(fields.summary, 'summary')];
+  if (mentions.length === 0) return null;
+  return rankMentions(resolveNamesakes(withoutOtherSenses(mentions, fields), fields));
+}
+
+/** Places one headline. `evidence` is the words that did it, as the source wrote them. */
+export function placeHeadline({ title, summary }) {
+  const fields = { title: opening(title, LONGEST_TITLE), summary: opening(summary, LONGEST_SUMMARY) };
+  const winner = chooseMention(fields);
+  if (!winner) return { confidence: 'none', place: null, evidence: null };
+
+  const { place, field, start, end, role, isDateline } = winner.mention;
+  const { name, country, lat, lng, kind } = place;
+  const via = isDateline ? 'dateline' : role === ROLE.name ? 'name' : 'alias';
+  return {
+    confidence: winner.confidence,
+    place: { name, nameZh: chineseLabel(place), country, lat, lng, kind },
+    evidence: { text: fields[field].slice(start, end), field, via },
+  };
+}

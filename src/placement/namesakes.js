@@ -1,0 +1,114 @@
+// Stage three: choose the one place that each mention means, or none.
+import { NEEDS } from './mention.js';
+import { ROLE } from './overlay.js';
+import { distanceKm, holds } from './places.js';
+import { TRUST } from './trust.js';
+
+// Support is added to a place's prominence, where 1 stands for ten times as prominent.
+const SUPPORT = { none: 0, hint: 0.8, country: 1.3, nearby: 2.2, region: 2.9, countryBeside: 3.6, regionBeside: 12 };
+const ENOUGH_FOR = {
+  [NEEDS.nothing]: SUPPORT.none,
+  [NEEDS.country]: SUPPORT.hint,
+  [NEEDS.region]: SUPPORT.nearby,
+  [NEEDS.qualifier]: SUPPORT.countryBeside,
+};
+const NEARBY_KM = 120;
+const FIRST_CHOICE_LEAD = 0.2;
+const LITTLE_KNOWN = 6.6;
+const HOLDER_AFTER = /^(?:, ?| \(|, in | in (?:\w+ern )?|（)$/;
+const HOLDER_BEFORE =
+  /^(?:['’]s (?:\w+ )?| (?:\w+ )?(?:city|town|village|port|state|province|region|resort) of |[省州县市的]?(?:[东西南北中]{1,2}部)?(?:城市|小镇|首府)?)$/;
+
+function isBeside(holder, mention, fields) {
+  if (holder.field !== mention.field) return false;
+  const text = fields[mention.field];
+  if (holder.start >= mention.end)
+    return holder.start - mention.end < 20 && HOLDER_AFTER.test(text.slice(mention.end, holder.start));
+  return (
+    holder.end <= mention.start &&
+    mention.start - holder.end < 24 &&
+    HOLDER_BEFORE.test(text.slice(holder.end, mention.start))
+  );
+}
+
+function supportFrom(witness, place, beside) {
+  let best = SUPPORT.none;
+  // A witness may itself be shared ("Athens, Georgia"). Far from the name, only its likeliest sense counts.
+  const senses = beside || witness.role === ROLE.hint ? witness.places : [witness.place ?? witness.places[0]];
+  for (const other of senses) {
+    if (other.country !== place.country || !other.country) continue;
+    let support = witness.role === ROLE.hint ? SUPPORT.hint : SUPPORT.country;
+    if (holds(other, place)) {
+      if (other.kind !== 'country') support = beside ? SUPPORT.regionBeside : SUPPORT.region;
+      else if (beside && witness.role !== ROLE.hint) support = SUPPORT.countryBeside;
+    } else if (other !== senses[0]) {
+      if (witness.role !== ROLE.hint) continue;
+    } else if (holds(place, other) && place.kind !== 'country') {
+      support = SUPPORT.region;
+    } else if (other.kind !== 'country' && distanceKm(other, place) < NEARBY_KM) {
+      support = SUPPORT.nearby;
+    }
+    best = Math.max(best, support);
+  }
+  return best;
+}
+
+function choose(mention, witnesses, sameName, fields) {
+  const besides = witnesses.map((witness) => sameName.some((other) => isBeside(witness, other, fields)));
+  const needs = Math.min(...sameName.map((other) => other.needs));
+  // The first namesake is the one that news means, so it starts ahead even of a larger one.
+  const lead = mention.places.reduce((most, place) => Math.max(most, place.prominence), 0) + FIRST_CHOICE_LEAD;
+  const isOpen = mention.isListed && mention.places[0].kind !== 'country';
+  let best = null;
+  for (const place of mention.places) {
+    let support = SUPPORT.none;
+    for (let at = 0; at < witnesses.length; at++)
+      support = Math.max(support, supportFrom(witnesses[at], place, besides[at]));
+    const isFirst = place === mention.places[0];
+    const prior = isFirst ? (isOpen ? lead : Math.max(place.prominence, lead - 1.5)) : place.prominence;
+    if (support < ENOUGH_FOR[needs] || (best && prior + support <= best.score)) continue;
+    best = { place, support, score: prior + support };
+  }
+  return best;
+}
+
+// A small town in one country, in a story that names only other countries, is more likely a person or a namesake
+// that the gazetteer lacks.
+function isOutOfPlace(mention, { place, support }, witnesses) {
+  if (support > SUPPORT.none || mention.isListed || mention.trust === TRUST.sure || place.prominence >= LITTLE_KNOWN)
+    return false;
+  return witnesses.some((witness) => witness.role !== ROLE.hint && witness.places[0].country);
+}
+
+/** Sets `place` on each mention that counts, and returns those. */
+export function resolveNamesakes(mentions, fields) {
+  const byKey = new Map();
+  for (const mention of mentions) byKey.set(mention.key, [...(byKey.get(mention.key) ?? []), mention]);
+  const canWitness = (other) => other.needs === NEEDS.nothing;
+  // The best-trusted names go first, so that their choices guide the doubtful ones.
+  const groups = [...byKey.values()].sort((a, b) => b[0].trust - a[0].trust);
+  for (const sameName of groups) {
+    const [mention] = sameName;
+    if (mention.role === ROLE.hint) continue;
+    const isCertain = mention.places.length === 1 && mention.trust === TRUST.sure && mention.needs === NEEDS.nothing;
+    const witnesses = isCertain
+      ? []
+      : mentions.filter((other) => other.key !== mention.key && (other.place || canWitness(other)));
+    const choice = choose(mention, witnesses, sameName, fields);
+    if (!choice || isOutOfPlace(mention, choice, witnesses)) continue;
+    for (const other of sameName) other.place = choice.place;
+    settleHolders(sameName, witnesses, fields);
+  }
+  return mentions.filter((mention) => mention.place);
+}
+
+// In "Athens, Georgia" the town settles which Georgia it is.
+function settleHolders(sameName, witnesses, fields) {
+  for (const witness of witnesses) {
+    if (witness.places.length === 1 || witness.role === ROLE.hint) continue;
+    const holder = witness.places.find((place) => holds(place, sameName[0].place));
+    if (!holder || !sameName.some((mention) => isBeside(witness, mention, fields))) continue;
+    witness.places = [holder];
+    witness.place = holder;
+  }
+}
