@@ -71,8 +71,8 @@ describe('text', () => {
     ['It&#146;s &#x1F600; &amp;amp;amp; &unknown; AT&T', 'It’s 😀 & &unknown; AT&T'],
     ['A&#0;B&#x1b;C\u200b\u00ad\tD　E', 'ABC D E'],
     ['Hidden<!-- note --> comment', 'Hidden comment'],
-    ['MÃ¡laga', 'Málaga'],
-    ['SÃO PAULO, «café\u00a0»', 'SÃO PAULO, «café »'],
+    ['‘MÃ¡lagaâ€™s’ â€œâ‚¬4â€\x9d', '‘Málaga’s’ “€4”'],
+    ['“SÃO PAULO AMANHÃ”, «café\u00a0»', '“SÃO PAULO AMANHÃ”, «café »'],
   ]) {
     test(`the title ${JSON.stringify(written)}`, async () => {
       assert.equal((await itemWith(`<title>${written}</title>${LINK}`)).title, title);
