@@ -1,0 +1,53 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { environment } from '../config/environment';
+import { Failure } from '../utils/Failure';
+import { MIGRATIONS } from './migrations';
+
+let connection;
+let queue = Promise.resolve();
+
+async function transact(db, work) {
+  await db.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await work(db);
+    await db.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // A full disk has already rolled back, and that first error is the one to report.
+    await db.execAsync('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
+async function open() {
+  const db = await openDatabaseAsync(`news-${environment.profile}.db`);
+  await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA cache_size = -8000');
+  const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
+  if (version > MIGRATIONS.length) throw new Failure('databaseTooNew');
+  for (let from = version; from < MIGRATIONS.length; from += 1) {
+    await transact(db, () => db.execAsync(`${MIGRATIONS[from]}; PRAGMA user_version = ${from + 1}`));
+  }
+  return db;
+}
+
+const reportAs = (code) => (error) => {
+  throw error instanceof Failure ? error : new Failure(code, { reason: error.message });
+};
+
+/** Runs `work(db)` once all earlier work is done: there is one connection, and its transactions cannot overlap. */
+export function withDatabase(work) {
+  const result = queue.then(async () => {
+    connection ??= await open().catch(reportAs('databaseOpen'));
+    return work(connection).catch(reportAs('storage'));
+  });
+  queue = result.catch(() => {});
+  return result;
+}
+
+export const inTransaction = (work) => withDatabase((db) => transact(db, work));
+
+/** Sets the given columns of one row. Table and column names come from code, never from input. */
+export function updateRow(db, table, id, changes) {
+  const assignments = Object.keys(changes).map((column) => `${column} = ?`);
+  return db.runAsync(`UPDATE ${table} SET ${assignments} WHERE id = ?`, [...Object.values(changes), id]);
+}
