@@ -1,0 +1,72 @@
+// A bubble's size is worked out before it is drawn, so that the layout needs no measuring pass.
+import { shorten } from '../utils/text.js';
+
+const HEADLINE_LENGTH = 60;
+
+/** Two discs of this size, 50 px apart in any direction, can't overlap even as squares. */
+export const DISC_SIZE = 34;
+export const BUBBLE = { fontSize: 12, lineHeight: 15, placeFontSize: 11, padding: 6 };
+/** The widths that a headline's column may take, best first. */
+const TEXT_WIDTHS = [142, 96];
+const NARROWEST_TEXT = 64;
+const MOST_LINES = 6;
+
+/** In ems, on the generous side of San Francisco, Roboto and Arial. */
+function characterWidth(character) {
+  if (character >= '\u1100' && (character < '\u2010' || character > '\u2027')) return 1;
+  if (" .,:;'’‘!|iljIftr-".includes(character)) return 0.34;
+  if ('mwMW—…%@'.includes(character)) return 0.94;
+  return character >= 'A' && character <= 'Z' ? 0.72 : 0.6;
+}
+
+const SPACE_WIDTH = 0.3;
+// A line may break after a space or a Chinese character, but not before closing punctuation.
+const UNBREAKABLE_RUN = /(?:[^\s\u2e80-\uffef]+|[\u2e80-\uffef])[，。、：；！？」』》）…]*\s*/g;
+
+function measureRuns(text) {
+  return (text.match(UNBREAKABLE_RUN) ?? []).map((run) => {
+    const word = run.trimEnd();
+    let width = 0;
+    for (const character of word) width += characterWidth(character);
+    return { width, gap: word === run ? 0 : SPACE_WIDTH };
+  });
+}
+
+function wrap(runs, room) {
+  let lines = 1;
+  let used = 0;
+  let longest = 0;
+  for (const { width, gap } of runs) {
+    if (used > 0 && used + width > room) {
+      lines += 1;
+      used = 0;
+    }
+    lines += Math.floor(width / room);
+    longest = Math.max(longest, Math.min(room, used + width));
+    used += (width % room) + gap;
+  }
+  return { lines, longest };
+}
+
+function measure(title, textScale) {
+  const headline = shorten(title, HEADLINE_LENGTH);
+  const runs = measureRuns(headline);
+  const em = BUBBLE.fontSize * textScale;
+  const shapes = TEXT_WIDTHS.map((textWidth) => wrap(runs, textWidth / BUBBLE.fontSize))
+    .filter(({ lines }, index) => index === 0 || lines <= MOST_LINES)
+    .map(({ lines, longest }) => ({
+      lines,
+      width: DISC_SIZE + Math.ceil(Math.max(longest * em, NARROWEST_TEXT * textScale)) + 2 * BUBBLE.padding + 2,
+      // One more line names the place.
+      height: Math.ceil((lines + 1) * BUBBLE.lineHeight * textScale) + 2 * BUBBLE.padding,
+    }));
+  return { headline, shapes, textScale };
+}
+
+const measured = new WeakMap();
+
+/** The article's headline, cut to length, and the `{ width, height, lines }` boxes that would hold it. */
+export function measureHeadline(article, textScale) {
+  if (measured.get(article)?.textScale !== textScale) measured.set(article, measure(article.title, textScale));
+  return measured.get(article);
+}
