@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import useAndroidBack from '../base/useAndroidBack';
+import ArticleCard from './ArticleCard';
+import SelectionBar from './SelectionBar';
+import useOpenArticle from './useOpenArticle';
+
+const NOTHING_PICKED = new Set();
+// Left on, it would keep new headlines out of sight above the top of the list.
+const FOLLOW_TOP = { disabled: true };
+const keyOf = ({ id }) => id;
+
+/**
+ * A recycling list of article cards. A long press starts a selection. It goes back to the top when `subject` changes.
+ * Other props go to the FlashList.
+ */
+export default function ArticleList({ articles, subject, ...listProps }) {
+  const list = useRef(null);
+  const openArticle = useOpenArticle();
+  const [pickedIds, setPickedIds] = useState(NOTHING_PICKED);
+  const picked = pickedIds.size > 0 ? articles.filter(({ id }) => pickedIds.has(id)) : [];
+  const selecting = picked.length > 0;
+  const endSelection = useCallback(() => setPickedIds(NOTHING_PICKED), []);
+  useAndroidBack(useIsFocused() && selecting && endSelection);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [subject]);
+
+  const startSelection = useCallback(({ id }) => setPickedIds(new Set([id])), []);
+  const togglePicked = useCallback(({ id }) => {
+    setPickedIds((before) => new Set(before.has(id) ? [...before].filter((other) => other !== id) : [...before, id]));
+  }, []);
+
+  const renderItem = useCallback(
+    ({ item }) =>
+      selecting ? (
+        <ArticleCard article={item} picked={pickedIds.has(item.id)} onPress={togglePicked} onLongPress={togglePicked} />
+      ) : (
+        <ArticleCard article={item} onPress={openArticle} onLongPress={startSelection} />
+      ),
+    [selecting, pickedIds, togglePicked, openArticle, startSelection],
+  );
+
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        ref={list}
+        testID="article-list"
+        data={articles}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        maintainVisibleContentPosition={FOLLOW_TOP}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
+      {selecting && (
+        <SelectionBar
+          picked={picked}
+          onPickAll={() => setPickedIds(new Set(articles.map(keyOf)))}
+          onDone={endSelection}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 }, content: { paddingTop: 4, paddingBottom: 8 } });

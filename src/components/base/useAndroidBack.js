@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `onBack` is a function, Android's back button calls it and does not leave the screen. */
+export default function useAndroidBack(onBack) {
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}

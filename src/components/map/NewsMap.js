@@ -1,0 +1,75 @@
+import { useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { createSteadyLayout } from '../../map/bubbleLayout';
+import { cameraThatSplits } from '../../map/cameras';
+import { articlesOf, indexClusters } from '../../map/clusters';
+import { useT } from '../../stores/settings';
+import EmptyState from '../base/EmptyState';
+import { themedStyles, useTheme } from '../base/theming';
+import Bubble from './Bubble';
+import { CAN_DRAW_MAP, MAP_ORNAMENTS, MapSurface } from './MapSurface';
+import StoriesSheet from './StoriesSheet';
+import useTrackedView from './useTrackedView';
+import ZoomButtons, { zoomButtonsRect } from './ZoomButtons';
+
+const MOVE_MS = 350;
+/** Past this, one headline would cover a continent. The preview and the List scale fully. */
+const LARGEST_TEXT_SCALE = 1.3;
+
+/**
+ * Articles as bubbles on a map, with the sheet that a tap opens. `overlay` holds extra map layers, `children` are drawn
+ * over the map, and the ref has `moveTo(camera)`.
+ */
+export default function NewsMap({ ref, articles, initialView, overlay, onViewSettle, children }) {
+  const t = useT();
+  const styles = useStyles();
+  const theme = useTheme();
+  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT_SCALE);
+  const surface = useRef(null);
+  const { view, onCameraChange, onLayout } = useTrackedView(initialView, onViewSettle);
+  const [layOut] = useState(createSteadyLayout);
+  const [openIds, setOpenIds] = useState(null);
+
+  const clustersAt = useMemo(() => indexClusters(articles), [articles]);
+  const bubbles = useMemo(
+    () => layOut(clustersAt, view, { textScale, controls: [...MAP_ORNAMENTS, zoomButtonsRect(view)] }),
+    [layOut, clustersAt, view, textScale],
+  );
+
+  const moveTo = useCallback((camera) => surface.current?.moveTo(camera, MOVE_MS), []);
+  useImperativeHandle(ref, () => ({ moveTo }), [moveTo]);
+  const closeSheet = useCallback(() => setOpenIds(null), []);
+  const openCluster = useCallback(
+    (cluster) => {
+      const closer = cameraThatSplits(cluster);
+      if (closer) moveTo(closer);
+      setOpenIds(closer ? null : new Set(articlesOf(cluster).map(({ id }) => id)));
+    },
+    [moveTo],
+  );
+
+  if (!CAN_DRAW_MAP) return <EmptyState icon="map-outline" title={t('map.noTokenTitle')} message={t('map.noToken')} />;
+  return (
+    <View testID="map" style={styles.frame} onLayout={onLayout}>
+      <MapSurface
+        ref={surface}
+        initialCamera={initialView}
+        size={view}
+        palette={theme.map}
+        language={t.language}
+        overlay={overlay}
+        onCameraChange={onCameraChange}
+        onPress={closeSheet}
+      >
+        {bubbles.map((bubble) => (
+          <Bubble key={bubble.cluster.key} bubble={bubble} textScale={textScale} onPress={openCluster} />
+        ))}
+      </MapSurface>
+      <ZoomButtons onZoomBy={(change) => moveTo({ ...view, zoom: view.zoom + change })} />
+      {children}
+      {openIds && <StoriesSheet ids={openIds} articles={articles} onClose={closeSheet} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ map }) => ({ frame: { flex: 1, overflow: 'hidden', backgroundColor: map.sea } }));

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { cameraOnNews } from '../../map/cameras';
+import { getMapView } from '../../stores/mapView';
+import { useT } from '../../stores/settings';
+import ArticleList from '../articles/ArticleList';
+import Banner from '../base/Banner';
+import EmptyState from '../base/EmptyState';
+import Segments from '../base/Segments';
+import NewsMap from '../map/NewsMap';
+
+function ResultsMap({ articles }) {
+  const [initialView] = useState(() => ({ ...getMapView(), ...cameraOnNews(articles, getMapView()) }));
+  return <NewsMap articles={articles} initialView={initialView} />;
+}
+
+/** The answer to a regional search, as a list or on a map. */
+export default function SearchResults({ search: { query, articles, answeredBy } }) {
+  const t = useT();
+  const [shape, setShape] = useState('list');
+  const options = [
+    { value: 'list', label: t('search.asList', { count: articles.length }) },
+    { value: 'map', label: t('search.asMap') },
+  ];
+  return (
+    <>
+      {answeredBy === 'backup' && <Banner icon="swap-horizontal" message={t('search.usingBackup')} />}
+      <Segments options={options} value={shape} onChange={setShape} />
+      {shape === 'map' ? (
+        <ResultsMap articles={articles} />
+      ) : (
+        <ArticleList
+          articles={articles}
+          subject={query}
+          ListEmptyComponent={<EmptyState icon="search-outline" message={t('search.nothing')} />}
+        />
+      )}
+    </>
+  );
+}

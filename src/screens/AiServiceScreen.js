@@ -1,0 +1,39 @@
+import AppText from '../components/base/AppText';
+import FormScreen from '../components/forms/FormScreen';
+import { ADDRESS, VERBATIM } from '../components/forms/Input';
+import TextField from '../components/forms/TextField';
+import useForm from '../components/forms/useForm';
+import { removeAiService, saveAiService, useHasAiKey } from '../stores/ai';
+import { useSetting, useT } from '../stores/settings';
+
+export default function AiServiceScreen() {
+  const t = useT();
+  const endpoint = useSetting('aiEndpoint');
+  const model = useSetting('aiModel');
+  const hasKey = useHasAiKey();
+  const form = useForm({ endpoint, model, key: '' }, saveAiService);
+  const removal = endpoint ? { label: t('ai.remove'), message: t('ai.removeMessage'), run: removeAiService } : null;
+  return (
+    <FormScreen title={t('ai.title')} form={form} removal={removal}>
+      <AppText type="note" tone="secondary">
+        {t('ai.note')}
+      </AppText>
+      <TextField
+        label={t('ai.endpoint')}
+        hint={t('ai.endpointHint')}
+        placeholder="https://api.example.com/v1"
+        {...ADDRESS}
+        {...form.field('endpoint')}
+      />
+      <TextField label={t('ai.model')} {...VERBATIM} {...form.field('model')} />
+      <TextField
+        secureTextEntry
+        autoComplete="off"
+        label={t('ai.key')}
+        hint={t(hasKey ? 'ai.keySaved' : 'ai.keyHint')}
+        {...VERBATIM}
+        {...form.field('key')}
+      />
+    </FormScreen>
+  );
+}

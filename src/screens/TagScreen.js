@@ -1,0 +1,20 @@
+import ArticleList from '../components/articles/ArticleList';
+import EmptyState from '../components/base/EmptyState';
+import Screen from '../components/base/Screen';
+import { useRecord } from '../stores/records';
+import { useT } from '../stores/settings';
+import { useTaggedArticles } from '../stores/tagging';
+
+export default function TagScreen({ route }) {
+  const t = useT();
+  const tag = useRecord('tags', route.params.id);
+  const articles = useTaggedArticles(route.params.id);
+  return (
+    <Screen title={tag?.name} subtitle={t('common.articles', { count: articles.length })}>
+      <ArticleList
+        articles={articles}
+        ListEmptyComponent={<EmptyState icon="pricetag-outline" message={t('tags.noArticles')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ArticleList from '../components/articles/ArticleList';
+import EmptyState from '../components/base/EmptyState';
+import IconButton from '../components/base/IconButton';
+import Screen from '../components/base/Screen';
+import TimelineChart from '../components/TimelineChart';
+import useGate from '../components/useGate';
+import { COLUMN } from '../config/theme';
+import { describeTopic } from '../i18n/describe';
+import { articlesOnTopic, dailyCounts } from '../news/topics';
+import { useStoredArticles } from '../stores/articles';
+import { useNow } from '../stores/clock';
+import { useRecord } from '../stores/records';
+import { useT } from '../stores/settings';
+
+function Coverage({ topic }) {
+  const t = useT();
+  const gate = useGate();
+  const stored = useStoredArticles();
+  const now = useNow();
+  const articles = useMemo(() => articlesOnTopic(stored, topic), [stored, topic]);
+  const days = useMemo(() => dailyCounts(articles, now), [articles, now]);
+  const edit = (
+    <IconButton
+      icon="create-outline"
+      label={t('topics.edit')}
+      onPress={() => gate.open('topics', 'TopicForm', { id: topic.id })}
+    />
+  );
+  return (
+    <Screen title={topic.name} subtitle={describeTopic(t, topic)} actions={edit}>
+      <ArticleList
+        articles={articles}
+        ListHeaderComponent={
+          <View style={styles.chart}>
+            <TimelineChart days={days} />
+          </View>
+        }
+        ListEmptyComponent={<EmptyState icon="stats-chart-outline" message={t('topics.noArticles')} />}
+      />
+    </Screen>
+  );
+}
+
+export default function TopicScreen({ navigation, route }) {
+  const topic = useRecord('topics', route.params.id);
+  const wasDeleted = useIsFocused() && !topic;
+  useEffect(() => {
+    if (wasDeleted) navigation.goBack();
+  }, [wasDeleted, navigation]);
+  return topic ? <Coverage topic={topic} /> : null;
+}
+
+const styles = StyleSheet.create({ chart: { ...COLUMN, padding: 16, paddingTop: 12 } });
