@@ -16,13 +16,14 @@ const { hanNameStarts, hanNameTable, hanWordTable, readChineseWords } = await im
 const { groupByLatinName, latinNameTable } = await import('./latinNames.js');
 const { assemblePlaces, placeRow } = await import('./places.js');
 const { learnUsage } = await import('./usage.js');
+const { readUsCounties } = await import('./usCounties.js');
 const { writeVersion } = await import('./version.js');
 const { readVocabulary, vocabularyTable } = await import('./vocabulary.js');
 
 const countries = readCountries();
 const { towns, regions } = readGeonames(new Set(countries.map((place) => place.country)));
 nameChineseSeats(towns);
-const places = await assemblePlaces({ countries, regions, towns });
+const places = await assemblePlaces({ countries, regions, counties: readUsCounties(towns, regions), towns });
 writeModule('countries', {
   COUNTRIES: countries.map(({ country: code, name, nameZh, lat, lng }) => ({ code, name, nameZh, lat, lng })),
 });

@@ -1,8 +1,14 @@
 // Towns and first-level regions from GeoNames, with Natural Earth's points and names for the regions.
 import { readdirSync, readFileSync } from 'node:fs';
+import { unescape as unescapeUrl } from 'node:querystring';
+import { latinKey } from '../../src/placement/keys.js';
 import { geonamesPath, packagePath, readPackageJson, readRows } from './sources.js';
 
 const TAGGED_NAME = /^\d+\t(\d+)\t(en|zh(?:-\w+)?|yue)\t([^\t]+)\t(1?)\t1?\t(1?)\t(1?)/gm;
+const WIKIPEDIA_TITLE = /^\d+\t(\d+)\tlink\thttps?:\/\/en\.wikipedia\.org\/wiki\/([^\t#]+)\t/gm;
+// Marks of scholarly transliteration, which English news leaves out.
+const TRANSLITERATED = /[āīūōēḩţşḑḍẕẖ‘’ʻ\u0300-\u036f]/iu;
+const WRITES_THOSE_LETTERS = new Set(['TR', 'RO', 'MD', 'AZ', 'LV', 'LT', 'CN', 'US', 'GB', 'FR', 'IT']);
 const HAN_NAME = /^[\u3400-\u9fff·-]{2,14}$/;
 const LATIN_NAME = /^[\p{Script=Latin}\p{M}'’‘ʻʼ`. -]+$/u;
 const ABANDONED = new Set(['PPLH', 'PPLQ', 'PPLW', 'PPLCH']);
@@ -19,6 +25,12 @@ function readTaggedNames(ids) {
     for (const [, id, tag, name, preferred, colloquial, historic] of text.matchAll(TAGGED_NAME)) {
       if (!colloquial && !historic) names.get(id)?.push({ tag, name, preferred: Boolean(preferred) });
     }
+    for (const [, id, title] of text.matchAll(WIKIPEDIA_TITLE)) {
+      const name = unescapeUrl(title)
+        .replaceAll('_', ' ')
+        .replace(/,.*| \(.*/, '');
+      names.get(id)?.push({ tag: 'wikipedia', name, preferred: false });
+    }
   }
   return names;
 }
@@ -28,20 +40,31 @@ function splitByScript(tagged) {
   const withTag = (tag) => ordered.filter((entry) => entry.tag === tag).map((entry) => entry.name);
   return {
     preferredEnglish: ordered.find((entry) => entry.tag === 'en' && entry.preferred)?.name,
+    articleTitles: withTag('wikipedia').filter((name) => LATIN_NAME.test(name)),
     english: withTag('en').filter((name) => LATIN_NAME.test(name) && name !== name.toUpperCase()),
     chinese: CHINESE_TAGS_BY_PREFERENCE.flatMap(withTag).filter((name) => HAN_NAME.test(name)),
   };
 }
 
+function readable(name, country) {
+  if (WRITES_THOSE_LETTERS.has(country) || !TRANSLITERATED.test(name)) return name;
+  return name.normalize('NFD').replace(/[\u0300-\u036f‘ʻ]|’$/g, '');
+}
+
 function toTown(row, tagged) {
   const [id, name, ascii, untagged, lat, lng, , feature, country, , admin1, admin2, , , population] = row;
-  const { preferredEnglish, english, chinese } = splitByScript(tagged.get(id));
+  const { preferredEnglish, articleTitles, english, chinese } = splitByScript(tagged.get(id));
   const otherNames = untagged.split(',').filter(Boolean);
-  const shown = preferredEnglish && !/ (City|Town|District|Municipality)$|^City of /.test(preferredEnglish);
+  // Wikipedia's title is the usual English name. Some links lead to a district or a battle, which no alias matches.
+  const knownKeys = [name, ...otherNames].map(latinKey);
+  const title = articleTitles.find((form) => knownKeys.includes(latinKey(form)));
+  const isPlainName = (form) =>
+    form && LATIN_NAME.test(form) && !/ (Town|District|Municipality|County|Township)$|^City of /.test(form);
+  const usual = [title, preferredEnglish].find(isPlainName) ?? name;
   return {
     kind: 'city',
     country,
-    name: shown && english.includes(preferredEnglish) ? preferredEnglish : name,
+    name: readable(usual, country),
     lat: Number(lat),
     lng: Number(lng),
     population: Number(population),
@@ -49,13 +72,16 @@ function toTown(row, tagged) {
     regionCode: `${country}.${admin1}`,
     admin2,
     nameCount: otherNames.length,
-    latinNames: [name, ascii, ...english].filter((form) => LATIN_NAME.test(form)),
+    latinNames: [name, ascii, usual, ...english].filter((form) => LATIN_NAME.test(form)),
     // Untagged Latin names are full of codes and junk, but untagged Han names are sound.
     hanNames: [...chinese, ...otherNames.filter((form) => HAN_NAME.test(form))],
   };
 }
 
-function centreOf(towns) {
+export const totalPopulation = (towns) =>
+  towns.filter((town) => town.feature !== 'PPLX').reduce((sum, town) => sum + town.population, 0);
+
+export function centreOf(towns) {
   const weight = (town) => Math.sqrt(town.population + 100);
   const total = towns.reduce((sum, town) => sum + weight(town), 0);
   const mean = (axis) => towns.reduce((sum, town) => sum + town[axis] * weight(town), 0) / total;
@@ -70,9 +96,9 @@ function toRegion([code, name, , id], tagged, outlines, towns) {
   return {
     kind: 'region',
     country: code.slice(0, 2),
-    name,
+    name: readable(name, code.slice(0, 2)),
     ...(outline ? { lat: outline.latitude, lng: outline.longitude } : centreOf(towns)),
-    population: towns.filter((town) => town.feature !== 'PPLX').reduce((sum, town) => sum + town.population, 0),
+    population: totalPopulation(towns),
     regionCode: code,
     latinNames: fullNames.flatMap((form) => [form, form.replace(REGION_WORDS, '')]),
     hanNames: [...chinese, outline?.name_zh, outline?.name_zht].filter((form) => form && HAN_NAME.test(form)),

@@ -64,8 +64,16 @@ function trustOf(key, place, word) {
   return key.length > 2 && prominence >= 5 ? TRUST.cued : TRUST.qualified;
 }
 
+// Towns called 联合 (Union) and 马克思 (Marks) would never be what the text means.
+function isTakenByWord(place, key, word) {
+  if (!word || word.count < 200 || /^(ns|nz)/.test(word.tag) || place.prominence >= 7.6) return false;
+  if (isOfficial(place, key) || place.countyNames?.includes(key)) return false;
+  return !word.tag.startsWith('nr') || place.prominence < 6.5;
+}
+
 export function hanNameTable(places, words) {
-  const namesakes = groupByKey(places, keysOf, prominenceUnder);
+  const usableKeys = (place) => keysOf(place).filter((key) => !isTakenByWord(place, key, words.get(key)));
+  const namesakes = groupByKey(places, usableKeys, prominenceUnder);
   return new Map(
     [...namesakes].map(([key, group]) => [key, indexValue(trustOf(key, group[0], words.get(key)), group)]),
   );

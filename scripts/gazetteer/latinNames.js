@@ -1,9 +1,11 @@
 // Decides how far each Latin-script name can be trusted to mean a place.
 import { latinKey, WORD_JOINER } from '../../src/placement/keys.js';
 import { TRUST } from '../../src/placement/trust.js';
-import { ENGLISH_SPEAKING, groupByKey, indexValue } from './places.js';
+import { ENGLISH_SPEAKING, FEDERATIONS, groupByKey, indexValue } from './places.js';
 
 const PROMINENCE = { major: 7.3, large: 6.3, town: 4.9 };
+const CLEAR_LEAD = 4;
+const SMALL_REGION = 150000;
 const FREQUENT_RANK = 30000;
 // Another name of a place, such as "Lancaster" for a town that has since been renamed, ranks below its main name.
 const SIDE_NAME_PENALTY = 1.2;
@@ -14,7 +16,7 @@ function keysOf({ latinNames }) {
 }
 
 function prominenceUnder(place, key) {
-  const isMainName = [place.name, ...place.latinNames.slice(0, 2)].some((name) => latinKey(name) === key);
+  const isMainName = [place.name, ...place.latinNames.slice(0, 3)].some((name) => latinKey(name) === key);
   return place.prominence - (isMainName ? 0 : SIDE_NAME_PENALTY);
 }
 
@@ -23,6 +25,7 @@ export const groupByLatinName = (places) => groupByKey(places, keysOf, prominenc
 function trustOfWord(key, place, prominence, { words, rareWords, givenNames, surnames }, usage) {
   const share = usage.placeShare(key);
   const isPerson = givenNames.has(key) || surnames.has(key);
+  if (words.has(key) && place.kind === 'region') return TRUST.qualified;
   if (words.has(key)) return prominence >= PROMINENCE.large && share >= 0.25 ? TRUST.cued : TRUST.qualified;
   if (share === undefined) {
     if (key.length < 5 || isPerson || rareWords.has(key))
@@ -60,14 +63,18 @@ function trustOfPhrase(parts, place, prominence, { words, givenNames, surnames }
 }
 
 export function latinNameTable(namesakes, vocabulary, usage) {
-  const trustOf = (key, [place]) => {
-    const isState = place.kind === 'region' && ['US', 'CA', 'AU'].includes(place.country);
+  const trustOf = (key, [place, runnerUp]) => {
+    if (place.isCounty) return runnerUp?.population > place.population / CLEAR_LEAD ? TRUST.qualified : TRUST.plain;
+    const isState = place.kind === 'region' && FEDERATIONS.has(place.country);
     if (place.kind === 'country' || (isState && latinKey(place.name) === key)) return TRUST.sure;
     const parts = key.split(WORD_JOINER);
     const prominence = prominenceUnder(place, key);
-    return parts.length === 1
-      ? trustOfWord(key, place, prominence, vocabulary, usage)
-      : trustOfPhrase(parts, place, prominence, vocabulary);
+    const trust =
+      parts.length === 1
+        ? trustOfWord(key, place, prominence, vocabulary, usage)
+        : trustOfPhrase(parts, place, prominence, vocabulary);
+    const isMinorRegion = place.kind === 'region' && place.population < SMALL_REGION;
+    return isMinorRegion ? Math.min(trust, TRUST.cued) : trust;
   };
   return new Map([...namesakes].map(([key, places]) => [key, indexValue(trustOf(key, places), places)]));
 }

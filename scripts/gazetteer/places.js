@@ -4,12 +4,15 @@ import { readOpenccPairs } from './hanForms.js';
 
 // English-language news names small towns in these countries, and means their towns by a shared name.
 export const ENGLISH_SPEAKING = new Set(['US', 'GB', 'CA', 'AU', 'NZ', 'IE']);
+// Their states and provinces are better known than any town of the same name.
+export const FEDERATIONS = new Set(['US', 'CA', 'AU']);
 const SEATS = new Set(['PPLC', 'PPLG', 'PPLA']);
-const SMALLEST = { anywhere: 15000, englishSpeaking: 1500, widelyNamed: 1000 };
+const SMALLEST = { anywhere: 15000, englishSpeaking: 1000, widelyNamed: 1000 };
 const WIDELY_NAMED = 25;
 const COUNTRY_PROMINENCE = 12;
 
 function isShipped(town) {
+  if (town.country === 'US' && town.feature === 'PPLA2') return true;
   if (town.population >= SMALLEST.anywhere || SEATS.has(town.feature)) return true;
   if (town.prefectureNames || town.countyNames || town.country === 'TW') return true;
   if (ENGLISH_SPEAKING.has(town.country)) return town.population >= SMALLEST.englishSpeaking;
@@ -22,7 +25,8 @@ function prominenceOf(place) {
   if (place.kind === 'country') return COUNTRY_PROMINENCE;
   const floor = place.prefectureNames ? 300000 : place.countyNames ? 30000 : 500;
   const size = Math.log10(Math.max(place.population, floor)) + (ENGLISH_SPEAKING.has(place.country) ? 0.5 : 0);
-  if (place.kind === 'region') return size + (ENGLISH_SPEAKING.has(place.country) ? 1.5 : 0.6);
+  if (place.isCounty) return size + 0.6;
+  if (place.kind === 'region') return size + (FEDERATIONS.has(place.country) || place.country === 'GB' ? 1.5 : 0.6);
   const standing = { PPLC: 0.7, PPLA: 0.1, PPLX: -0.4 }[place.feature] ?? 0;
   return size + 0.8 * Math.log10(1 + place.nameCount) + standing;
 }
@@ -37,18 +41,31 @@ function scaleRegionPopulations(regions, countries) {
   }
 }
 
-function chineseDisplayName({ kind, hanNames: [first] }) {
+function chineseDisplayName({ kind, countyNames, prefectureNames, hanNames: [first] }) {
+  // Readers know a county seat by its county: 汶川, not 威州.
+  if (countyNames && !prefectureNames && !first.startsWith(countyNames[1]) && !countyNames[0].endsWith('区'))
+    return countyNames[1];
   if (!first) return '';
   return kind === 'city' && first.length > 2 ? first.replace(/市$/, '') : first;
 }
 
-export async function assemblePlaces({ countries, regions, towns }) {
+export async function assemblePlaces({ countries, regions, counties, towns }) {
   scaleRegionPopulations(regions, countries);
   const japaneseForms = await readOpenccPairs('JPShinjitaiCharacters');
   const order = (a, b) =>
     a.regionCode + a.name < b.regionCode + b.name ? -1 : a.regionCode + a.name > b.regionCode + b.name ? 1 : 0;
-  const places = [...countries, ...[...regions].sort(order), ...towns.filter(isShipped).sort(order)];
-  const holders = new Map([...countries, ...regions].map((place) => [place.regionCode ?? place.country, place]));
+  const places = [
+    ...countries,
+    ...[...regions].sort(order),
+    ...[...counties].sort(order),
+    ...towns.filter(isShipped).sort(order),
+  ];
+  const holders = new Map(
+    [...countries, ...regions, ...counties].map((place) => [
+      place.countyCode ?? place.regionCode ?? place.country,
+      place,
+    ]),
+  );
   places.forEach((place, id) => {
     const unify = (name) =>
       place.country === 'JP' ? [...name].map((char) => japaneseForms.get(char) ?? char).join('') : name;
@@ -56,7 +73,8 @@ export async function assemblePlaces({ countries, regions, towns }) {
     place.hanNames = [...new Set(place.hanNames.map((name) => toSimplified(unify(name))))];
     place.nameZh ??= chineseDisplayName(place);
     place.prominence = prominenceOf(place);
-    if (place.kind === 'city') place.parent = holders.get(place.regionCode);
+    if (place.kind === 'city') place.parent = holders.get(place.countyCode ?? place.regionCode);
+    if (place.isCounty) place.parent = holders.get(place.regionCode);
     if (place.kind !== 'country') place.parent ??= holders.get(place.country);
   });
   return places;
@@ -88,7 +106,7 @@ export function groupByKey(places, keysOf, prominence = (place) => place.promine
     // News means the city by "Kharkiv" or "Lagos", not the region that is named after it.
     const [first] = namesakes;
     const isSeat = (town) => town.kind === 'city' && town.country === first.country && town.population >= 30000;
-    const seat = first.kind === 'region' && !ENGLISH_SPEAKING.has(first.country) && namesakes.find(isSeat);
+    const seat = first.kind === 'region' && !FEDERATIONS.has(first.country) && namesakes.find(isSeat);
     if (seat) groups.set(key, [seat, ...namesakes.filter((place) => place !== seat)]);
   }
   return groups;

@@ -24,18 +24,19 @@ export function readVocabulary() {
   return {
     words: wordsUpTo(40),
     rareWords: wordsUpTo(50),
+    commonGivenNames: keySet([...census.first_male.slice(0, 350), ...census.first_female.slice(0, 250)]),
     givenNames: keySet([...census.first_male, ...census.first_female.slice(0, 2500), ...worldwide('first_name')]),
     surnames: keySet([...census.last.slice(0, COMMON_SURNAMES), ...worldwide('last_name')]),
   };
 }
 
 /** Each word with its letters: w for an ordinary word, g for a given name, s for a surname. */
-export function vocabularyTable({ words, givenNames, surnames }, usage) {
+export function vocabularyTable({ words, commonGivenNames, givenNames, surnames }, usage) {
   const all = new Set([...words, ...givenNames, ...surnames]);
   // The lists hold rare names such as "Paris" for a surname and "Will" for a name; usage says which are live.
   const letters = (key) =>
     (words.has(key) ? 'w' : '') +
-    (givenNames.has(key) && (!words.has(key) || usage.personShare(key) > 0.5) ? 'g' : '') +
+    (givenNames.has(key) && (!words.has(key) || commonGivenNames.has(key) || usage.personShare(key) > 0.5) ? 'g' : '') +
     (surnames.has(key) && (!words.has(key) || usage.personShare(key) > 0.3) ? 's' : '');
   return new Map([...all].map((key) => [key, letters(key)]));
 }

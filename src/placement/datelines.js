@@ -1,33 +1,44 @@
-// A dateline says where the reporter sat, so it counts only when nothing else does.
+// Credits are not the story. A dateline says where the reporter sat, so it counts only when nothing else does, and
+// the outlet that an aggregator appends to a title does not count at all.
 import { toSimplified } from '../utils/hanScript.js';
 
+const REACH = 160;
 const PLACE = String.raw`[^\s,(:;–—-]+(?:[ /-][^\s,(:;–—-]+){0,3}`;
 const DETAILS = String.raw`(?:, ?[^,(:–—]{2,22}?){0,3}`;
 const WIRE = String.raw` ?\([^)]{2,30}\)`;
-const LATIN_DATELINE = new RegExp(String.raw`^\s*(${PLACE})(${DETAILS})(${WIRE})?(?: ?[–—]| -{1,2} |--|: )`);
-const HAN_DATELINES =
-  /[\u3400-\u9fff/／]{2,24}(?:\d{1,2}月)?\d{1,2}日(?:综合外电报导|综合报导|专电|电)(?![\u3400-\u9fff])|[（(【〔[][^）)】〕\]]{2,30}(?:讯|电|报导|报道)[）)】〕\]]/g;
-const HAN_DATELINE_REACH = 160;
+const DASH = ' ?[–—]| -{1,2} |--';
+const OPENING_DATELINE = new RegExp(String.raw`^\s*(${PLACE})(${DETAILS})(${WIRE})?(?:${DASH}|: )`);
+// Some feeds put a byline or a time first. Capitals then tell the dateline.
+const LATER_DATELINE = new RegExp(
+  String.raw`\b[A-Z]{3,}(?: [A-Z]{2,}){0,2}(?:, [A-Z][\w. ]{1,14})?(?:${WIRE})?(?:${DASH})`,
+);
+const ENDS_DATELINE = /[–—:]|- |--/;
+const HAN_DATELINE_ENDS = /日(?:综合外电报导|综合报导|专电|电)(?![\u3400-\u9fff])|(?:讯|电|报导|报道)[）)】〕\]]|——/g;
+const HAN_DATELINE_BODY = /[\u3400-\u9fff/／、\d]{2,28}$/;
+const OUTLET_CREDIT =
+  / [-–—|] [^-–—|]{0,24}\b(?:News|NBC|CBS|ABC|FOX|Fox|TV|Radio|Online|Live|Daily|Post|com)\b[^-–—|]{0,24}$/;
 
-function latinDatelineEnd(summary) {
-  const match = LATIN_DATELINE.exec(summary);
-  if (!match) return 0;
-  const [whole, place, details, wire] = match;
-  const isCapitals = place === place.toUpperCase() && /[A-Z]{3}/.test(place);
-  const isAllProper = !/(?:^| )[a-z]{4}/.test(place + details);
-  return isCapitals || wire || isAllProper ? whole.length : 0;
+function latinDatelines(opening) {
+  if (!ENDS_DATELINE.test(opening)) return [];
+  const match = OPENING_DATELINE.exec(opening);
+  if (match) {
+    const [whole, place, details, wire] = match;
+    if (wire || !/(?:^| )[a-z]{3}/.test(place + details)) return [[0, whole.length]];
+  }
+  const later = LATER_DATELINE.exec(opening);
+  return later ? [[later.index, later.index + later[0].length]] : [];
+}
+
+function hanDatelines(opening) {
+  if (!/[电電讯訊导導道—]/.test(opening)) return [];
+  return Array.from(toSimplified(opening).matchAll(HAN_DATELINE_ENDS), ({ 0: ending, index }) => {
+    const length = HAN_DATELINE_BODY.exec(opening.slice(Math.max(0, index - 28), index))?.[0].length ?? 0;
+    // A dash ends a dateline only straight after a bare name.
+    return [ending === '——' && length > 7 ? index : index - length, index];
+  });
 }
 
 /** The [start, end] of each dateline in a summary. */
-export function findDatelines(summary, isHan) {
-  if (!isHan) {
-    const end = latinDatelineEnd(summary.slice(0, 120));
-    return end > 0 ? [[0, end]] : [];
-  }
-  const opening = summary.slice(0, HAN_DATELINE_REACH);
-  if (!/[电電讯訊导導道]/.test(opening)) return [];
-  return Array.from(toSimplified(opening).matchAll(HAN_DATELINES), (match) => [
-    match.index,
-    match.index + match[0].length,
-  ]);
-}
+export const findDatelines = (summary, isHan) => (isHan ? hanDatelines : latinDatelines)(summary.slice(0, REACH));
+
+export const withoutOutletCredit = (title) => title.replace(OUTLET_CREDIT, '');

@@ -9,7 +9,7 @@ import { findPlace } from './places.js';
 import { TRUST } from './trust.js';
 
 const WEIGHT = { run: 9, withFollower: 10, withLeader: 9, alone: 15 };
-const AFTER_NUMBER = /[\d一二三四五六七八九十百千万两几今昨明翌每当近连次周]/;
+const AFTER_NUMBER = /[\d一二三四五六七八九十百千万两几今昨明翌每当近连次周][ ）)]*$/;
 
 const forms = lazy(() => {
   const references = new Map(
@@ -73,7 +73,7 @@ export function findHanAbbreviations(text, unmatched) {
   const mentions = [];
   anyCharacter.lastIndex = 0;
   for (let row = anyCharacter.exec(unmatched); row; row = anyCharacter.exec(unmatched)) {
-    const isDate = text[row.index] === '日' && AFTER_NUMBER.test(text[row.index - 1] ?? '');
+    const isDate = text[row.index] === '日' && AFTER_NUMBER.test(text.slice(Math.max(0, row.index - 4), row.index));
     const span = spanOfPlaces(text, row.index + Number(isDate), row.index + row[0].length);
     for (let at = span?.[0]; span && at < span[1]; at++) {
       const places = () => [findPlace(references.get(text[at]))];

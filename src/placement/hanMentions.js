@@ -24,6 +24,10 @@ const context = lazy(() => {
     borrowing: new RegExp(`^${anyOf(CONTEXT.NAME_ENDINGS)}`),
     cueAfter: new RegExp(`^${anyOf(CONTEXT.CUES_AFTER)}`),
     cueBefore: new RegExp(`${anyOf(CONTEXT.CUES_BEFORE)}$`),
+    nationality: new RegExp(`^${anyOf(CONTEXT.NATIONALITY_NOUNS)}`),
+    governmentVerb: new RegExp(`^${anyOf(CONTEXT.GOVERNMENT_VERBS)}`),
+    beforeGovernment: new RegExp(`${anyOf(CONTEXT.BEFORE_GOVERNMENT)}$`),
+    capitals: new Set(listOf(CONTEXT.CAPITALS)),
     transliteration: characters(CONTEXT.TRANSLITERATION_CHARACTERS),
     surnames: characters(CONTEXT.SURNAMES),
   };
@@ -71,6 +75,16 @@ function needsOf(text, match) {
   return isCued || end - start > 3 ? NEEDS.country : NEEDS.qualifier;
 }
 
+/** Chinese has no separate demonyms: 中国公民 is "Chinese citizen". The 北京 of 北京警告 is a government. */
+function isFigurative(text, { entry, start, end }) {
+  const { nationality, capitals, governmentVerb, beforeGovernment, cueBefore } = context();
+  const before = text.slice(Math.max(0, start - LONGEST_CUE), start);
+  const after = text.slice(end, end + LONGEST_CUE);
+  if (cueBefore.test(before)) return false;
+  if (capitals.has(entry.key)) return governmentVerb.test(after) || beforeGovernment.test(before);
+  return entry.places()[0].kind === 'country' && (nationality.test(after) || before.endsWith('亲'));
+}
+
 /** The longest entry at `start` that is not cut through by ordinary words. */
 function longestMatchAt(text, start) {
   const found = [];
@@ -101,7 +115,11 @@ export function findHanMentions(source) {
     const match = longestMatchAt(text, at);
     if (!match) continue;
     const needs = needsOf(text, match);
-    if (needs !== DROP) mentions.push(createMention(match.entry, at, match.end, needs));
+    if (needs !== DROP) {
+      const mention = createMention(match.entry, at, match.end, needs);
+      mention.isFigurative = isFigurative(text, match);
+      mentions.push(mention);
+    }
     if (match.entry.trust < TRUST.plain && needs !== NEEDS.nothing) continue;
     unmatched += text.slice(unmatched.length, at) + ' '.repeat(match.end - at);
     at = match.end - 1;

@@ -1,5 +1,6 @@
 // Text in, place and confidence out. docs/placement.md explains the rules.
-import { chineseLabel } from './labels.js';
+import { withoutOutletCredit } from './datelines.js';
+import { labelsOf } from './labels.js';
 import { NEEDS } from './mention.js';
 import { findMentions, hasOtherSense, withoutOtherSenses } from './mentions.js';
 import { resolveNamesakes } from './namesakes.js';
@@ -31,16 +32,19 @@ function chooseMention(fields) {
 
 /** Places one headline. `evidence` is the words that did it, as the source wrote them. */
 export function placeHeadline({ title, summary }) {
-  const fields = { title: opening(title, LONGEST_TITLE), summary: opening(summary, LONGEST_SUMMARY) };
+  const fields = {
+    title: withoutOutletCredit(opening(title, LONGEST_TITLE)),
+    summary: opening(summary, LONGEST_SUMMARY),
+  };
   const winner = chooseMention(fields);
   if (!winner) return { confidence: 'none', place: null, evidence: null };
 
   const { place, field, start, end, role, isDateline } = winner.mention;
-  const { name, country, lat, lng, kind } = place;
+  const { country, lat, lng, kind } = place;
   const via = isDateline ? 'dateline' : role === ROLE.name ? 'name' : 'alias';
   return {
     confidence: winner.confidence,
-    place: { name, nameZh: chineseLabel(place), country, lat, lng, kind },
+    place: { ...labelsOf(place), country, lat, lng, kind },
     evidence: { text: fields[field].slice(start, end), field, via },
   };
 }

@@ -1,17 +1,23 @@
 import { NAMES } from '../data/placement/names.js';
 import { hasHan, toSimplified } from '../utils/hanScript.js';
 import { definitionsOf } from './lists.js';
-import { lazy } from './memoize.js';
+import { lazy, memoize } from './memoize.js';
 import { findPlace } from './places.js';
 
-const listedNames = lazy(() => new Map(definitionsOf(NAMES).map(({ subject, items }) => [subject, items])));
+const linesByCountry = lazy(() => {
+  const lines = new Map();
+  for (const line of definitionsOf(NAMES)) {
+    const country = line.subject.split(', ')[1];
+    if (country) lines.set(country, [...(lines.get(country) ?? []), line]);
+  }
+  return lines;
+});
 
-/** The first Chinese name on the place's line in names.js, else GeoNames' own, which may be a regional spelling. */
-export function chineseLabel(place) {
-  const reference = `${place.name}, ${place.country}`;
-  const subject = [`${reference}, ${place.kind}`, reference].find(
-    (form) => listedNames().has(form) && findPlace(form) === place,
-  );
-  const listed = subject && listedNames().get(subject).find(hasHan);
-  return listed ? toSimplified(listed) : place.nameZh;
-}
+/** A place shows as its line in names.js writes it, since GeoNames' own names may be dated or regional. */
+export const labelsOf = memoize((place) => {
+  const line = linesByCountry()
+    .get(place.country)
+    ?.find(({ subject }) => findPlace(subject) === place);
+  const chinese = line?.items.find(hasHan);
+  return { name: line?.subject.split(', ')[0] ?? place.name, nameZh: chinese ? toSimplified(chinese) : place.nameZh };
+});

@@ -47,7 +47,15 @@ const isProperName = (text, word, at) =>
 function followsGivenName({ text, first, before, followsPlace }) {
   if (!before.isCapitalised || followsPlace) return false;
   if (text.gaps[first] !== ' ') return before.text.length === 1 && text.gaps[first - 1] === ' ';
-  return usesOf(before.key).given && isProperName(text, before, first - 1);
+  const { given, word } = usesOf(before.key);
+  if (!given || lists().PROPER_NOUNS.has(before.key)) return false;
+  return isProperName(text, before, first - 1) || (word && text.caseTells && !lists().FUNCTION_WORDS.has(before.key));
+}
+
+function followsTitle({ before, twoBefore }) {
+  const { HONORIFICS, OCCUPATIONS, NAME_PARTICLES } = lists();
+  if (NAME_PARTICLES.has(before.key)) return twoBefore.isCapitalised;
+  return OCCUPATIONS.has(before.key) || (before.isCapitalised && HONORIFICS.has(before.key));
 }
 
 function isPerson(around) {
@@ -55,7 +63,7 @@ function isPerson(around) {
   const uses = usesOf(entry.key);
   const isFirstNameOften = lists().ALSO_FIRST_NAMES.has(entry.key);
   const canBePerson = entry.trust < TRUST.sure || uses.surname || isFirstNameOften;
-  if (canBePerson && (lists().HONORIFICS.has(before.key) || followsGivenName(around))) return true;
+  if (canBePerson && (followsTitle(around) || followsGivenName(around))) return true;
   if (!(uses.given || isFirstNameOften) || precedesPlace || !isProperName(text, after, last + 1)) return false;
   if (lists().PLACE_NOUNS.has(after.key) || lists().LOCAL_NOUNS.has(after.key)) return false;
   const next = usesOf(after.key);
@@ -67,10 +75,17 @@ function isPerson(around) {
 /** Streets, outlets, teams, storms, ships and titles that borrow a place's name. */
 function isBorrowed({ text, entry, before, twoBefore, after }) {
   const { NAME_ENDINGS, CAPITALISED_ENDINGS, NAME_OPENINGS, OPENINGS_WITH_OF } = lists();
-  if (after.isCapitalised && NAME_ENDINGS.has(after.key)) return true;
+  if (!after.isLower && NAME_ENDINGS.has(after.key)) return true;
   if (after.isCapitalised && text.caseTells && CAPITALISED_ENDINGS.has(after.key)) return true;
   if (before.key === 'of') return twoBefore.isCapitalised && OPENINGS_WITH_OF.has(twoBefore.key);
   return before.isCapitalised && NAME_OPENINGS.has(before.key) && (text.caseTells || usesOf(entry.key).given);
+}
+
+// EST and MAN are not towns, but a dateline or an excited headline may put a real one in capitals.
+function isAcronym({ text, entry, first, last }) {
+  if (text.isAllCaps || first < last || !text.words[first].isAllCaps || entry.written === text.words[first].text)
+    return false;
+  return entry.key.length < 5 && first > 0 && entry.trust < TRUST.sure;
 }
 
 function isInLongerName({ text, first, last, before, after, followsPlace, precedesPlace }) {
@@ -80,6 +95,13 @@ function isInLongerName({ text, first, last, before, after, followsPlace, preced
   return (
     !followsPlace && text.gaps[first] === ' ' && !DIRECTIONS.has(before.key) && isProperName(text, before, first - 1)
   );
+}
+
+function precedesPersonName({ text, entry, last, after, precedesPlace }) {
+  if (entry.isListed || precedesPlace || entry.places()[0].prominence >= WELL_KNOWN) return false;
+  if (!isProperName(text, after, last + 1)) return false;
+  const { word, given, surname } = usesOf(after.key);
+  return !word && (given || surname);
 }
 
 const isNamedAsSettlement = ({ before, twoBefore }) => before.key === 'of' && lists().SETTLEMENTS.has(twoBefore.key);
@@ -92,17 +114,20 @@ function hasCue(around, isWord) {
 }
 
 function needsOfName(around) {
-  const { text, entry, first, last, after } = around;
+  const { text, entry, first, last, after, isPossessive } = around;
   if (isPerson(around)) return NEEDS.isPerson;
-  if (isBorrowed(around)) return DROP;
+  if (isBorrowed(around) || isAcronym(around)) return DROP;
   const isWord = text.words.slice(first, last + 1).every((word) => usesOf(word.key).word);
   const [likeliest] = entry.places();
   // "Madison County" is seldom where Madison is.
-  if (after.key === 'county' && likeliest.prominence < WELL_KNOWN + 1 && likeliest.country === 'US')
+  if (after.key === 'county' && likeliest.country === 'US') return NEEDS.region;
+  if (entry.key.endsWith('-county')) return entry.trust === TRUST.qualified ? NEEDS.region : NEEDS.nothing;
+  if (entry.key.startsWith('st-') && likeliest.prominence < WELL_KNOWN && (isPossessive || entry.key.endsWith('-s')))
     return NEEDS.region;
+  if (likeliest.kind === 'country' && after.key === 'river') return DROP;
   if (!text.hasCapital && (isWord || entry.trust < TRUST.sure)) return DROP;
   if (!text.isEnglish && likeliest.prominence < WELL_KNOWN) return NEEDS.qualifier;
-  if (entry.trust === TRUST.sure) return NEEDS.nothing;
+  if (entry.trust === TRUST.sure) return precedesPersonName(around) ? NEEDS.region : NEEDS.nothing;
   if (isInLongerName(around)) return NEEDS.qualifier;
 
   const capitalTells = text.caseTells && (first < last || !startsSentence(text, first));
@@ -115,9 +140,9 @@ function needsOfName(around) {
         : NEEDS.qualifier;
   }
   if (entry.trust === TRUST.plain || isNamedAsSettlement(around)) return NEEDS.nothing;
-  const isCued = hasCue(around, isWord);
+  const isCued = hasCue(around, isWord && first === last);
   if (entry.trust === TRUST.qualified) return isCued ? NEEDS.region : NEEDS.qualifier;
-  if (isCued) return NEEDS.nothing;
+  if (isCued || (isWord && first < last && likeliest.population >= 15000)) return NEEDS.nothing;
   const uses = usesOf(entry.key);
   return isWord || uses.given || uses.surname ? NEEDS.region : NEEDS.country;
 }
@@ -125,15 +150,20 @@ function needsOfName(around) {
 function needsOfAlias(around) {
   const { text, entry, first, last, before, after } = around;
   const { LANGUAGE_VERBS, NOT_NATIONAL, BEFORE_PRONOUN, FUNCTION_WORDS } = lists();
-  if (!text.isEnglish && !text.words[first].isAllCaps) return DROP;
+  if (!text.isEnglish && !lists().INTERNATIONAL_ALIASES.has(entry.key)) return DROP;
+  // An amount in US$ or US-Dollar can be paid anywhere.
+  if (text.gaps[last + 1][0] === '$' || (!text.isEnglish && text.words[last + 1]?.key === 'dollar')) return DROP;
   if (text.isAllCaps && first === last && usesOf(entry.key).word) {
     if (entry.key !== 'us' || BEFORE_PRONOUN.has(before.key)) return DROP;
   }
   if (!text.hasCapital && usesOf(entry.key).word) return DROP;
   if (usesOf(entry.key).surname && followsGivenName(around)) return DROP;
   const following = /^[ -]$/.test(text.gaps[last + 1]) ? (text.words[last + 1] ?? NO_WORD) : NO_WORD;
-  const isAdjective = /(an|sh|ch|se|i|k|ic|s)$/.test(entry.key) && !text.words[last].isAllCaps === !text.isAllCaps;
-  if (isAdjective && NOT_NATIONAL.has(following.key)) return DROP;
+  if (entry.written !== entry.written.toUpperCase() && NOT_NATIONAL.has(following.key)) return DROP;
+  if (text.caseTells && after.isCapitalised && lists().LANDSCAPE_NOUNS.has(after.key)) return DROP;
+  // An Indian-American is an American.
+  if (/^americans?$/.test(following.key)) return DROP;
+  if (lists().LANGUAGES.has(entry.key) && lists().LANGUAGE_NOUNS.has(following.key)) return DROP;
   const endsPhrase = following === NO_WORD || FUNCTION_WORDS.has(after.key);
   if (lists().LANGUAGES.has(entry.key) && endsPhrase && LANGUAGE_VERBS.has(before.key)) return DROP;
   return entry.role === ROLE.sharedAlias ? NEEDS.country : NEEDS.nothing;
@@ -159,10 +189,22 @@ function stateAt({ words, starts, isAllCaps }, source, at) {
   return createMention(entry, starts[at], starts[at] + written.length);
 }
 
-function toMention({ text, entry, first, last, before, twoBefore, after }, needs) {
+/** "Iran-backed" is a nationality in all but form, and the Moscow of "Moscow says" is a government. */
+function isFigurative({ text, entry, last, before, after, isPossessive }) {
+  const { ATTRIBUTIVES, CAPITALS, GOVERNMENT_VERBS, BEFORE_GOVERNMENT, LOCATIVES } = lists();
+  if (text.gaps[last + 1] === '-') return ATTRIBUTIVES.has(text.words[last + 1]?.key);
+  if (!CAPITALS.has(entry.key) || LOCATIVES.has(before.key)) return false;
+  return (
+    GOVERNMENT_VERBS.has(after.key) || BEFORE_GOVERNMENT.has(before.key) || (isPossessive && entry.key === 'washington')
+  );
+}
+
+function toMention(around, needs) {
+  const { text, entry, first, last, before, twoBefore, after } = around;
   const isDotted = text.gaps[last + 1][0] === '.' && (entry.written?.endsWith('.') || text.gaps[last] === '.');
   const end = text.starts[last] + text.words[last].text.length + (isDotted ? 1 : 0);
   const mention = createMention(entry, text.starts[first], end, needs);
+  mention.isFigurative = isFigurative(around);
   const { REGION_NOUNS } = lists();
   if (REGION_NOUNS.has(after.key) || (before.key === 'of' && REGION_NOUNS.has(twoBefore.key))) {
     const regions = mention.places.filter(

@@ -3,14 +3,15 @@ import { WORD_JOINER } from './keys.js';
 import { lookUpLatin } from './lexicon.js';
 import { latinOverlay, ROLE } from './overlay.js';
 
-const GAP_WITHIN_NAME = /^(?:[ \u00a0\-‐‑–'’‘ʻ`]|\. ?| [&-] |['’] | \()$/;
+const GAP_WITHIN_NAME = /^(?:\s{1,2}|[-‐‑–'’‘ʻ`]|\. ?| [&-] |['’] | \()$/;
 const INITIALS = /^[A-Z0-9. ]+$/;
 
 function isWrittenAs({ role, written }, text, first, last) {
   if (role === ROLE.notPlace) return true;
   if (written?.endsWith('.') && text.gaps[last + 1][0] !== '.' && first === last) return false;
   if (written && INITIALS.test(written)) return text.words[first].isAllCaps && text.words[last].isAllCaps;
-  if (role === ROLE.hint && written[0] === written[0].toLowerCase()) return true;
+  if (role !== ROLE.name && written[0] === written[0].toLowerCase()) return true;
+  if (first < last && written?.endsWith(text.words[last].text) && text.words[first].isCapitalised) return true;
   return !text.hasCapital || (!text.words[last].isLower && (first < last || text.words[first].isCapitalised));
 }
 

@@ -26,5 +26,7 @@ export function createMention(entry, start, end, needs = NEEDS.nothing) {
     field: null,
     place: null,
     isDateline: false,
+    // Set where a name is used as a nationality or a government would be: "Iran-backed", "Moscow says".
+    isFigurative: false,
   };
 }

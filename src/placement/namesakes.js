@@ -1,4 +1,5 @@
 // Stage three: choose the one place that each mention means, or none.
+import { hasHan } from '../utils/hanScript.js';
 import { NEEDS } from './mention.js';
 import { ROLE } from './overlay.js';
 import { distanceKm, holds } from './places.js';
@@ -14,10 +15,14 @@ const ENOUGH_FOR = {
 };
 const NEARBY_KM = 120;
 const FIRST_CHOICE_LEAD = 0.2;
+const TOSS_UP = 0.3;
 const LITTLE_KNOWN = 6.6;
+const CONTINUES_LIST = /^(?:,? (?:and|or) |, [A-Z]|['’]s)/;
 const HOLDER_AFTER = /^(?:, ?| \(|, in | in (?:\w+ern )?|（)$/;
 const HOLDER_BEFORE =
   /^(?:['’]s (?:\w+ )?| (?:\w+ )?(?:city|town|village|port|state|province|region|resort) of |[省州县市的]?(?:[东西南北中]{1,2}部)?(?:城市|小镇|首府)?)$/;
+
+const isCounty = (mention) => mention.key.endsWith('-county');
 
 function isBeside(holder, mention, fields) {
   if (holder.field !== mention.field) return false;
@@ -34,15 +39,17 @@ function isBeside(holder, mention, fields) {
 function supportFrom(witness, place, beside) {
   let best = SUPPORT.none;
   // A witness may itself be shared ("Athens, Georgia"). Far from the name, only its likeliest sense counts.
-  const senses = beside || witness.role === ROLE.hint ? witness.places : [witness.place ?? witness.places[0]];
+  const isOpen = !witness.place && (witness.role === ROLE.hint || isCounty(witness));
+  const senses = beside || isOpen ? witness.places : [witness.place ?? witness.places[0]];
   for (const other of senses) {
     if (other.country !== place.country || !other.country) continue;
     let support = witness.role === ROLE.hint ? SUPPORT.hint : SUPPORT.country;
     if (holds(other, place)) {
       if (other.kind !== 'country') support = beside ? SUPPORT.regionBeside : SUPPORT.region;
-      else if (beside && witness.role !== ROLE.hint) support = SUPPORT.countryBeside;
+      else if (beside && (witness.role === ROLE.name || (witness.role === ROLE.alias && !hasHan(witness.key))))
+        support = SUPPORT.countryBeside;
     } else if (other !== senses[0]) {
-      if (witness.role !== ROLE.hint) continue;
+      if (!isOpen) continue;
     } else if (holds(place, other) && place.kind !== 'country') {
       support = SUPPORT.region;
     } else if (other.kind !== 'country' && distanceKm(other, place) < NEARBY_KM) {
@@ -72,21 +79,42 @@ function choose(mention, witnesses, sameName, fields) {
   return best;
 }
 
-// A small town in one country, in a story that names only other countries, is more likely a person or a namesake
-// that the gazetteer lacks.
-function isOutOfPlace(mention, { place, support }, witnesses) {
+// With no support, a small town is a guess if another country has one as likely, or if the story names only other
+// countries. No pin is better than that.
+function isGuess(mention, { place, support }, witnesses) {
   if (support > SUPPORT.none || mention.isListed || mention.trust === TRUST.sure || place.prominence >= LITTLE_KNOWN)
     return false;
-  return witnesses.some((witness) => witness.role !== ROLE.hint && witness.places[0].country);
+  const isRival = (other) => other.country !== place.country && other.prominence > place.prominence - TOSS_UP;
+  return (
+    mention.places.some(isRival) || witnesses.some((witness) => witness.role !== ROLE.hint && witness.places[0].country)
+  );
+}
+
+// "Belgrade, Minn." is not in Serbia, even though the gazetteer lacks it. "Paris, Texas and Ohio" is a list.
+function placesElsewhere(witness, mention, place, fields) {
+  if (witness.field !== mention.field || witness.start !== mention.end + 2 || place.kind !== 'city') return false;
+  const text = fields[mention.field];
+  const [region] = witness.places;
+  if (
+    text[mention.end] !== ',' ||
+    (witness.role === ROLE.hint && place.prominence >= LITTLE_KNOWN) ||
+    region.kind !== 'region' ||
+    region.country === place.country
+  )
+    return false;
+  if (witness.places.some((holder) => holds(holder, place))) return false;
+  const isAddress =
+    witness.role === ROLE.hint || witness.key.endsWith('.') || /\b(?:in|near|of) $/i.test(text.slice(0, mention.start));
+  return isAddress && !CONTINUES_LIST.test(text.slice(witness.end));
 }
 
 /** Sets `place` on each mention that counts, and returns those. */
 export function resolveNamesakes(mentions, fields) {
   const byKey = new Map();
   for (const mention of mentions) byKey.set(mention.key, [...(byKey.get(mention.key) ?? []), mention]);
-  const canWitness = (other) => other.needs === NEEDS.nothing;
+  const canWitness = (other) => other.needs === NEEDS.nothing || isCounty(other);
   // The best-trusted names go first, so that their choices guide the doubtful ones.
-  const groups = [...byKey.values()].sort((a, b) => b[0].trust - a[0].trust);
+  const groups = [...byKey.values()].sort((a, b) => isCounty(a[0]) - isCounty(b[0]) || b[0].trust - a[0].trust);
   for (const sameName of groups) {
     const [mention] = sameName;
     if (mention.role === ROLE.hint) continue;
@@ -95,7 +123,9 @@ export function resolveNamesakes(mentions, fields) {
       ? []
       : mentions.filter((other) => other.key !== mention.key && (other.place || canWitness(other)));
     const choice = choose(mention, witnesses, sameName, fields);
-    if (!choice || isOutOfPlace(mention, choice, witnesses)) continue;
+    if (!choice || isGuess(mention, choice, witnesses)) continue;
+    if (sameName.some((other) => witnesses.some((witness) => placesElsewhere(witness, other, choice.place, fields))))
+      continue;
     for (const other of sameName) other.place = choice.place;
     settleHolders(sameName, witnesses, fields);
   }

@@ -5,7 +5,7 @@ import { holds } from './places.js';
 
 /** Aliases count only where the same field names no place outright. */
 function contenders(mentions) {
-  const named = mentions.filter((mention) => mention.role === ROLE.name);
+  const named = mentions.filter((mention) => mention.role === ROLE.name && !mention.isFigurative);
   const counted = named.length > 0 ? named : mentions;
   // A place named with the region or country that holds it is one match, the smaller place.
   return counted.filter(({ place }) => !counted.some((other) => holds(place, other.place)));

@@ -1,2 +1,2 @@
 // Changes with the gazetteer and its rules. Update it with `node scripts/gazetteer/version.js`.
-export const PLACEMENT_VERSION = '0f7b27654f69';
+export const PLACEMENT_VERSION = 'dae2eae98744';

@@ -22,3 +22,18 @@ export const TRANSLITERATION_CHARACTERS = `
 
 // Surnames that are seldom words, so that 王宁波 is a person.
 export const SURNAMES = `王李刘陈杨赵吴徐孙朱胡郭罗郑梁宋唐韩冯邓曹彭萧蔡潘袁董蒋杜苏魏吕丁沈姚卢姜崔谭廖范汪邱侯邵孟`;
+
+// After a country, these make it a nationality, which counts as an alias does: 中国公民, 美国制.
+export const NATIONALITY_NOUNS = `
+籍, 制(?![裁造定衡度止]), 制造(?!业), 裔, 公民, 游客, 旅客, 留学生, 移工, 劳工, 侨民, 男子, 女子, 选手, 球员, 记者, 人质, 间谍, 骇客, 黑客, 粉丝
+商品, 产品, 货物, 企业, 公司, 品牌, 资金, 大使, 使馆, 领馆, 驻, 军舰, 海警, 军机, 战机, 船, 渔船, 油轮, 飞弹, 导弹, 无人机, 支持, 官媒, 媒体
+`;
+
+// Capitals that often stand for their governments. They then count as an alias does.
+export const CAPITALS = `北京, 华府, 华盛顿, 莫斯科, 德黑兰, 平壤, 基辅, 布鲁塞尔, 安卡拉, 首尔, 东京, 马尼拉, 新德里`;
+
+export const GOVERNMENT_VERBS = `
+当局, 方面, 警告, 扬言, 否认, 批, 谴责, 指控, 称, 要, 回应, 回击, 反制, 拒, 吁, 呼吁, 促, 抗议, 干预, 施压, 管制, 制裁, 威胁, 不满, 强调, 与
+`;
+
+export const BEFORE_GOVERNMENT = `控, 批, 吁, 促, 警告, 谴责, 指责, 与, 亲, 对抗, 激怒, 制衡`;

@@ -8,6 +8,6 @@ export const PLACE_DATA_CREDITS = [
   { name: 'jieba', licence: 'MIT', url: 'https://github.com/fxsjy/jieba' },
   { name: 'SCOWL', licence: 'SCOWL licence (MIT-like)', url: 'http://wordlist.aspell.net/' },
   { name: 'GloVe', licence: 'PDDL 1.0', url: 'https://nlp.stanford.edu/projects/glove/' },
-  { name: 'US Census Bureau name lists', licence: 'Public domain', url: 'https://www.census.gov/' },
+  { name: 'US Census Bureau', licence: 'Public domain', url: 'https://www.census.gov/' },
   { name: 'Faker', licence: 'MIT', url: 'https://fakerjs.dev/' },
 ];

@@ -6,8 +6,15 @@ Mr, Mrs, Ms, Miss, Dr, Sir, Dame, Lord, Lady, Prof, Professor, Rev, Reverend, Pa
 Gov, Governor, Sen, Senator, Rep, Representative, Congressman, Congresswoman, Judge, Justice, Mayor, Sheriff
 President, Chancellor, Premier, Secretary, Speaker, Councillor, Councilman, Councilwoman, Commissioner, Chairman
 Gen, Col, Lt, Capt, Sgt, Cpl, Adm, Sergeant, Officer, Detective, Constable, Trooper, Prince, Princess, Queen, Pope
+`;
+
+// The same, in any case.
+export const OCCUPATIONS = `
 coach, actor, actress, singer, rapper, striker, midfielder, goalkeeper, quarterback, spokesman, spokeswoman
 `;
+
+// The same, after a title or a given name: Ms. de Lima.
+export const NAME_PARTICLES = `de, da, del, di, du, van, von, bin, dos`;
 
 // Well-known places that are first names often enough for any unknown word after them to be a surname.
 export const ALSO_FIRST_NAMES = `
@@ -93,16 +100,20 @@ Gov, Sen, Rep, Uber, Amazon, Tesla, Google, Walmart, Starbucks, Airbnb, Medicaid
 
 // A nationality before these is a language, a dish or a breed.
 export const NOT_NATIONAL = `
-language, speaking, speaker, speakers, translation, lesson, lessons, class, classes, teacher, teachers, word, words
-accent, dub, subtitles, style, cuisine, food, restaurant, restaurants, takeaway, takeout, recipe, recipes, cooking
+language, speaking, translation, accent, subtitles, style, cuisine, food, restaurant, restaurants, takeaway, takeout, recipe, recipes, cooking
 dressing, sauce, salad, yogurt, yoghurt, cheese, chocolate, sausage, meatballs, bread, curry, pastry, delight
 shepherd, shepherds, bulldog, bulldogs, terrier, retriever, mastiff, spaniel, setter, zodiac, horoscope
 `;
+
+// A nationality before these is part of a local name: Indian Creek.
+export const LANDSCAPE_NOUNS = `Lake, River, Creek, Road, Street, Avenue, Hill, Hills, Springs, Trail, Valley, Quarter`;
 
 export const LANGUAGES = `
 English, French, Spanish, German, Italian, Portuguese, Russian, Chinese, Japanese, Korean, Dutch, Greek, Turkish
 Polish, Swedish, Danish, Welsh, Irish, Thai, Vietnamese, Ukrainian, Finnish, Czech, Catalan, Tibetan
 `;
+
+export const LANGUAGE_NOUNS = `lesson, lessons, class, classes, word, words, phrase, grammar, vocabulary, version, dub`;
 
 export const LANGUAGE_VERBS = `
 in, into, from, to, speak, speaks, spoke, speaking, learn, learns, learning, teach, teaches, teaching, study, fluent
@@ -114,8 +125,29 @@ tell, let, give, show, send, help, join, follow, contact, make, makes, made, tea
 among, of, for, like, with, between, all
 `;
 
+// Joined to a name by a hyphen, these make it an adjective, which counts as an alias does.
+export const ATTRIBUTIVES = `
+backed, made, born, led, based, flagged, owned, linked, aligned, brokered, funded, supplied, built, allied, run, style
+trained, mediated, sponsored, installed, appointed, controlled, occupied, held, listed, registered
+`;
+
+// Capitals that often stand for their governments. They then count as an alias does.
+export const CAPITALS = `
+Washington, Beijing, Moscow, Tehran, Pyongyang, Kyiv, Kiev, Brussels, Ankara, Seoul, Tokyo, Taipei, Manila, Islamabad
+New Delhi, Riyadh, Damascus, Baghdad, Canberra, Ottawa, Berlin, Warsaw, Caracas, Havana, Minsk, Baku, Hanoi
+`;
+
+export const GOVERNMENT_VERBS = `
+says, said, warns, warned, vows, vowed, denies, denied, accuses, accused, threatens, threatened, claims, claimed, slams
+rejects, rejected, urges, urged, condemns, condemned, demands, insists, blames, summons, sanctions, wants, seeks, retaliates
+`;
+
+export const BEFORE_GOVERNMENT = `
+accuses, accused, accuse, urges, urged, warns, warned, blames, blamed, slams, condemns, between, pressures, presses, angers
+`;
+
 export const FUNCTION_WORDS = `
-and, or, but, as, at, in, on, to, for, with, by, from, is, are, was, the, a, after, before, while, that
+and, or, but, as, at, in, on, to, for, with, by, from, is, are, was, the, a, after, before, while, that, will, may
 `;
 
 // Text with more foreign markers than English ones is in another language, where only well-known names count.
@@ -129,3 +161,6 @@ der, das, und, ist, mit, von, fur, auf, im, ein, eine, einen, nicht, sich, dem, 
 el, los, las, del, y, en, que, por, para, con, una, un, se, su, es, la, de
 em, da, dos, nas, com, uma, um, nao, ao, os, e, na, foi, le, les, des, du, et, est, pour, dans, une, sur, il, di, che
 `;
+
+// The only aliases that count in another language.
+export const INTERNATIONAL_ALIASES = `US, USA, UK, EU`;

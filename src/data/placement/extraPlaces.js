@@ -43,6 +43,8 @@ Taroko | 太鲁阁 | region | Hualien, TW | 24.16, 121.62 | 1000
 Orchid Island | 兰屿 | region | Taitung, TW | 22.05, 121.54 | 5000
 Lyudao | 绿岛 | region | Taitung, TW | 22.66, 121.49 | 4000
 Xiaoliuqiu | 小琉球 | region | Pingtung, TW | 22.34, 120.37 | 12000
+Yushan | 玉山国家公园 | region | TW | 23.47, 120.96 | 0 | 登玉山, 玉山主峰
+Hehuanshan | 合欢山 | region | Nantou, TW | 24.14, 121.27 | 0
 
 # Asia
 Xiong'an | 雄安 | city | Hebei, CN | 39.05, 115.9 | 1300000 | 雄安新区
@@ -54,6 +56,8 @@ Kowloon | 九龙 | city | Hong Kong, HK | 22.32, 114.18 | 2200000
 Kyushu | 九州岛 | region | JP | 32.6, 130.9 | 12600000 | 九州地区, 日本九州
 Noto Peninsula | 能登半岛 | region | JP | 37.25, 136.95 | 170000 | 能登
 Mount Fuji | 富士山 | region | JP | 35.36, 138.73 | 0
+Mount Aso | 阿苏山 | region | JP | 32.88, 131.1 | 0
+Korean Peninsula | 朝鲜半岛 | region | KR | 38, 127.3 | 0 | 韩半岛
 Panmunjom | 板门店 | region | KR | 37.96, 126.68 | 0
 Mount Everest | 珠穆朗玛峰 | region | NP | 27.99, 86.93 | 0 | Everest, 珠峰, 圣母峰
 Ladakh | 拉达克 | region | IN | 34.2, 77.6 | 290000
@@ -76,6 +80,10 @@ Bekaa Valley | 贝卡谷地 | region | LB | 33.85, 35.95 | 500000 | Bekaa
 Nuseirat | 努赛赖特 | city | Gaza Strip, PS | 31.45, 34.39 | 85000
 Huwara | 胡瓦拉 | city | West Bank, PS | 32.15, 35.26 | 7000 | Hawara, Huwwara
 Fordow | 福尔多 | region | IR | 34.88, 50.99 | 0 | Fordo
+Natanz | 纳坦兹 | city | IR | 33.51, 51.92 | 14000
+Hodeidah | 荷台达 | city | YE | 14.8, 42.95 | 620000 | Hudaydah, Al Hudaydah, Hodeida
+Deir al-Balah | 代尔拜拉赫 | city | Gaza Strip, PS | 31.42, 34.35 | 75000 | Deir el-Balah
+Khayelitsha | 卡雅利沙 | city | Cape Town, ZA | -34.04, 18.68 | 400000
 Kharg Island | 哈尔克岛 | region | IR | 29.25, 50.31 | 8000 | 哈格岛
 Iraqi Kurdistan | 伊拉克库尔德斯坦 | region | IQ | 36.3, 44.3 | 6500000 | Kurdistan
 Darfur | 达尔富尔 | region | SD | 13.5, 24.3 | 9500000 | 达佛
@@ -89,6 +97,15 @@ Mount Kilimanjaro | 乞力马扎罗山 | region | TZ | -3.07, 37.35 | 0 | Kilima
 # Europe
 Donbas | 顿巴斯 | region | UA | 48.3, 38.3 | 6000000 | Donbass, 乌东
 Chernobyl | 切尔诺贝利 | city | UA | 51.28, 30.22 | 1000 | Chornobyl, 车诺比
+Zaporizhzhia | 扎波罗热 | city | Zaporizhzhya Oblast, UA | 47.85, 35.12 | 710000 | Zaporizhzhya, Zaporizhia, Zaporozhye, 札波罗热, 札波罗结, 扎波罗结, 扎波里日扎
+Salisbury Plain | 索尔兹伯里平原 | region | England, GB | 51.25, -1.9 | 0
+Chasiv Yar | 恰索夫亚尔 | city | UA | 48.59, 37.84 | 12000
+Soledar | 索列达尔 | city | UA | 48.69, 38.07 | 10000
+Vuhledar | 武赫莱达尔 | city | UA | 47.78, 37.25 | 14000
+Grindavík | 格林达维克 | city | IS | 63.84, -22.43 | 3600
+Lampedusa | 兰佩杜萨岛 | region | IT | 35.51, 12.59 | 6000
+Cortina d'Ampezzo | 科尔蒂纳丹佩佐 | city | IT | 46.54, 12.14 | 5600 | Cortina
+Fife | 法夫 | region | Scotland, GB | 56.25, -3.15 | 370000
 Transnistria | 德涅斯特河沿岸 | region | MD | 47.2, 29.3 | 460000
 South Ossetia | 南奥塞梯 | region | GE | 42.35, 44 | 55000
 Siberia | 西伯利亚 | region | RU | 60, 100 | 35000000
@@ -176,6 +193,7 @@ Midwest | 美国中西部 | region | US | 42, -90 | 69000000
 Appalachia | 阿巴拉契亚 | region | US | 37.8, -81.5 | 26000000
 Pacific Northwest | 太平洋西北地区 | region | US | 45.8, -121 | 14000000
 Navajo Nation | 纳瓦霍族保留地 | region | US | 36.1, -109.6 | 165000
+Baja California | 下加利福尼亚 | region | MX | 30.3, -115.2 | 3800000
 Guantanamo Bay | 关塔那摩湾 | region | CU | 19.9, -75.15 | 6000 | Guantanamo, 关塔那摩, 关达那摩
 Panama Canal | 巴拿马运河 | region | PA | 9.12, -79.75 | 0
 Darien Gap | 达连隘口 | region | PA | 7.9, -77.5 | 0
@@ -195,8 +213,10 @@ Yellow Sea | 黄海 | region | - | 35.5, 123.5 | 0
 Sea of Japan | 日本海 | region | - | 40, 135 | 0
 Taiwan Strait | 台湾海峡 | region | - | 24.3, 119.6 | 0
 Bashi Channel | 巴士海峡 | region | - | 21.4, 121.3 | 0
-Scarborough Shoal | 黄岩岛 | region | - | 15.18, 117.77 | 0
-Second Thomas Shoal | 仁爱礁 | region | - | 9.73, 115.87 | 0 | Ayungin Shoal
+Scarborough Shoal | 黄岩岛 | region | - | 15.18, 117.77 | 0 | 民主礁
+Coral Sea | 珊瑚海 | region | - | -17, 154 | 0
+Tasman Sea | 塔斯曼海 | region | - | -39, 161 | 0
+Second Thomas Shoal | 仁爱礁 | region | - | 9.73, 115.87 | 0 | Ayungin Shoal, 仁爱暗沙
 Spratly Islands | 南沙群岛 | region | - | 10, 114 | 0 | Spratlys
 Paracel Islands | 西沙群岛 | region | - | 16.6, 112 | 0 | Paracels
 Senkaku Islands | 钓鱼岛 | region | - | 25.75, 123.48 | 0 | Senkakus, Diaoyu Islands, 钓鱼台列屿, 尖阁诸岛

@@ -26,6 +26,7 @@ Baltimore Sun, Toronto Star, Chicago Sun-Times, St Louis Post-Dispatch, Pittsbur
 Dallas Morning News, Radio Free Asia, Radio Free Europe, Good Morning America, Hollywood Reporter, Scientific American
 British Medical Journal, New England Journal, Channel News Asia, Sky News Australia, Guardian Australia, Us Weekly, GB News
 Australian Associated Press, Canadian Press, Press Trust of India, Australian Broadcasting Corporation, Texas Monthly
+Al Jazeera English, Santa Ana winds, L.A. Times
 华尔街日报, 南华早报, 德国之声, 美国之音, 自由亚洲电台, 今日俄罗斯, 今日美国, 法国国际广播电台, 中国新闻社, 中新社, 中新网, 中国网, 新京报
 法新社, 美联社, 韩联社, 俄新社, 德新社, 日经新闻, 日经亚洲, 朝日新闻, 朝中社, 日本放送协会, 英国卫报, 英国金融时报, 纽约客, 台视, 中视, 华视
 
@@ -39,8 +40,10 @@ West Ham, Aston Villa, Nottingham Forest, Crystal Palace, Sheffield Wednesday, P
 Golden State, Green Bay Packers, Copa America, America's Cup, America's Got Talent, Britain's Got Talent, American Idol
 Paris Agreement, Paris climate, Paris accord, Kyoto Protocol, Geneva Convention, Geneva Conventions, Oslo Accords
 Warsaw Pact, Rome Statute, Basel III, Bretton Woods, Manhattan Project, Monroe Doctrine, Dublin Regulation
+Art Basel, St Patrick's Day, Turkey Day, Bastille Day, Nazi Germany, Vietnam War, Korean War, Vietnam veteran
 皇家马德里, 马德里竞技, 拜仁慕尼黑, 国际米兰, AC米兰, 巴黎圣日耳曼, 巴黎世家, 巴黎欧莱雅, 德州仪器, 德州扑克, 波士顿动力, 美国运通, 美国队长
 宁德时代, 贵州茅台, 阿里巴巴, 阿里云, 长安汽车, 美团, 美的, 美光, 英特尔, 英伟达, 英飞凌, 华为, 华硕, 中兴, 中芯, 华纳
+亚马逊, 东海大学, 南亚科, 伦敦布伦特, 国中, 台湾大哥大
 
 # Food, animals, illnesses and figures of speech
 French fries, French fry, French toast, French press, French kiss, French door, French doors, French onion, French horn
