@@ -7,7 +7,15 @@ import { outlineStyle } from './outlineStyle.js';
 export function browserStyle(palette, language) {
   const outlines = outlineStyle(palette);
   const names = pointSource(COUNTRIES, ({ name, nameZh }) => ({ label: language === 'zh' ? nameZh : name }));
-  const layout = { 'text-field': ['get', 'label'], 'text-font': ['sans-serif'], 'text-size': 11, 'text-padding': 12 };
+  // A name stands below its point, where a bubble for the whole country would cover it.
+  const layout = {
+    'text-anchor': 'top',
+    'text-offset': [0, 1.6],
+    'text-field': ['get', 'label'],
+    'text-font': ['sans-serif'],
+    'text-size': 11,
+    'text-padding': 12,
+  };
   return {
     ...outlines,
     sources: { ...outlines.sources, names },

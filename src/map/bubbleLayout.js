@@ -1,100 +1,129 @@
 import { DISC_SIZE, measureHeadline } from './bubbleMetrics.js';
+import { findCallout, LONGEST_STEM } from './callouts.js';
 import { ZOOM_STEP, zoomStepOf } from './clusters.js';
 import { projectorFor } from './projection.js';
 
 export const MOST_BUBBLES = 100;
 /** Bubbles this far outside the view are mounted too, ready for a pan. */
 const MARGIN = 120;
-/** A headline keeps its side until a pan has pushed this much of it out of view. */
+/** A headline stays put until a pan has pushed this much of it out of view. */
 const TOLERATED_CUT = 48;
-const GAP = 2;
+/** A new headline keeps this far from the edge of the view. */
+const EDGE = 4;
+/** No card reaches further than this from its point. */
+const REACH = LONGEST_STEM + 220;
 const HALF_DISC = DISC_SIZE / 2;
+const DISC = { left: -HALF_DISC, top: -HALF_DISC, right: HALF_DISC, bottom: HALF_DISC };
 
-/** Where the headline extends from its disc: right or left, then level, down or up. */
-const SIDES = ['level', 'down', 'up'].flatMap((vertical) => ['right', 'left'].map((across) => ({ across, vertical })));
-const DISC_BOX = { left: -HALF_DISC, top: -HALF_DISC, width: DISC_SIZE, height: DISC_SIZE };
+const overlaps = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
-/** Relative to the bubble's point. Every box holds its own point, so zooming in can only part boxes further. */
-function boxFor({ across, vertical }, { width, height }) {
-  const top = vertical === 'level' ? -height / 2 : vertical === 'down' ? -HALF_DISC : HALF_DISC - height;
-  return { left: across === 'right' ? -HALF_DISC : HALF_DISC - width, top, width, height };
-}
+const areNeighbours = (a, b) => Math.hypot(a.x - b.x, a.y - b.y) < LONGEST_STEM;
 
-const rectAt = ({ x, y }, { left, top, width, height }) => ({
-  left: x + left,
-  top: y + top,
-  right: x + left + width,
-  bottom: y + top + height,
+const shifted = (rect, x, y) => ({
+  left: rect.left + x,
+  top: rect.top + y,
+  right: rect.right + x,
+  bottom: rect.bottom + y,
 });
-
-const touches = (a, b) =>
-  a.left < b.right + GAP && b.left < a.right + GAP && a.top < b.bottom + GAP && b.top < a.bottom + GAP;
-
-/** How far the rectangle sticks out of the view. */
-const overhang = (rect, view) => Math.max(-rect.left, -rect.top, rect.right - view.width, rect.bottom - view.height);
 
 /** The clusters in and around the view. If more than can be mounted are in it, they are merged as if zoomed out. */
 function spotsInView(clustersAt, view) {
   const project = projectorFor(view);
-  const layoutStep = zoomStepOf(view.zoom);
-  // Collisions are judged at the step's own zoom, where bubbles are closest, so they hold until the next step.
-  const shrink = 2 ** (layoutStep - view.zoom);
-  for (let step = layoutStep; ; step -= ZOOM_STEP) {
+  for (let step = zoomStepOf(view.zoom); ; step -= ZOOM_STEP) {
     const spots = [];
     for (const cluster of clustersAt(step)) {
-      const screen = project(cluster);
-      const outside = Math.max(-screen.x, -screen.y, screen.x - view.width, screen.y - view.height);
-      if (outside > MARGIN) continue;
-      const tightest = { x: screen.x * shrink, y: screen.y * shrink };
-      spots.push({ cluster, screen, tightest, outside, rect: rectAt(tightest, DISC_BOX), label: null });
+      const { x, y } = project(cluster);
+      const outside = Math.max(-x, -y, x - view.width, y - view.height);
+      if (outside <= MARGIN) spots.push({ cluster, x, y, outside, callout: null });
     }
     spots.sort((a, b) => a.outside - b.outside);
     if (spots.length <= MOST_BUBBLES || spots[MOST_BUBBLES].outside > HALF_DISC) return spots.slice(0, MOST_BUBBLES);
   }
 }
 
+const partsOf = ({ callout }) => (callout ? [callout.card, callout.stem] : [DISC]);
+
 /**
- * Gives each cluster in view a bubble: its headline on a free side, biggest and newest first, or just its count.
- * `previous` is the last result, whose headlines stay put. `controls` are rectangles on screen that headlines avoid.
- * Returns `[{ cluster, box, label }]`, where `label` is null or `{ headline, lines, side, shapeIndex }`.
+ * What the other bubbles cover, as seen from this one's point, at any zoom within the step: points drift apart as
+ * the map zooms while cards keep their size, and the layout must hold until the next step.
+ */
+function obstaclesAround(spot, spots, zoom) {
+  const closest = 2 ** (zoomStepOf(zoom) - zoom);
+  const furthest = closest * 2 ** ZOOM_STEP;
+  const obstacles = [];
+  for (const other of spots) {
+    const x = other.x - spot.x;
+    const y = other.y - spot.y;
+    const range = other.callout ? 2 * REACH : REACH;
+    if (other === spot || y > range || y < -range || x > range || x < -range) continue;
+    for (const { left, top, right, bottom } of partsOf(other)) {
+      obstacles.push({
+        left: left + x * (x < 0 ? furthest : closest),
+        right: right + x * (x < 0 ? closest : furthest),
+        top: top + y * (y < 0 ? furthest : closest),
+        bottom: bottom + y * (y < 0 ? closest : furthest),
+      });
+    }
+  }
+  return obstacles;
+}
+
+/** Gives each spot its callout from before, if that still fits its headline, the view and the other bubbles. */
+function keepCallouts(spots, previous, view, shapesOf) {
+  const calloutsBefore = new Map(previous.map(({ cluster, callout }) => [cluster.key, callout]));
+  for (const spot of spots) {
+    const callout = calloutsBefore.get(spot.cluster.key);
+    if (!callout) continue;
+    const { left, top, right, bottom } = shifted(callout.card, spot.x, spot.y);
+    const cut = Math.max(-left, -top, right - view.width, bottom - view.height);
+    const shape = shapesOf(spot).find(
+      ({ width, height }) => width === callout.shape.width && height === callout.shape.height,
+    );
+    if (shape && cut <= TOLERATED_CUT) spot.callout = { ...callout, shape };
+  }
+  const collides = (spot) =>
+    obstaclesAround(spot, spots, view.zoom).some((rect) => partsOf(spot).some((part) => overlaps(part, rect)));
+  // One that gives way becomes a disc, which may in turn be in another's way.
+  for (let loser; (loser = spots.findLast((spot) => spot.callout && collides(spot)));) loser.callout = null;
+}
+
+/**
+ * Gives each cluster in view a bubble: a card with its headline on a free side, biggest and newest first, or else a
+ * disc with its count. `previous` is the last result, whose cards stay put. Cards avoid the `controls` on screen.
+ * Returns `[{ cluster, box, callout }]`, with `box` the card or the disc, in pixels from the cluster's point.
  */
 export function layOutBubbles(clustersAt, view, { previous = [], controls = [], textScale = 1 } = {}) {
   const spots = spotsInView(clustersAt, view);
   spots.sort(({ cluster: a }, { cluster: b }) => b.count - a.count || b.top.publishedAt - a.top.publishedAt);
+  const shapesOf = (spot) => measureHeadline(spot.cluster.top, textScale);
+  keepCallouts(spots, previous, view, shapesOf);
 
-  function claim(spot, { side, shapeIndex }, toleratedCut) {
-    const { headline, shapes } = measureHeadline(spot.cluster.top, textScale);
-    const shape = shapes[shapeIndex];
-    if (!shape) return false;
-    const box = boxFor(side, shape);
-    const onScreen = rectAt(spot.screen, box);
-    if (overhang(onScreen, view) > toleratedCut) return false;
-    if (toleratedCut === 0 && controls.some((control) => touches(control, onScreen))) return false;
-    const rect = rectAt(spot.tightest, box);
-    for (const other of spots) if (other !== spot && touches(other.rect, rect)) return false;
-    Object.assign(spot, { rect, box, label: { headline, lines: shape.lines, side, shapeIndex } });
-    return true;
+  const room = { left: EDGE, top: EDGE, right: view.width - EDGE, bottom: view.height - EDGE };
+  function tryCallout(spot) {
+    const fromSpot = (rect) => shifted(rect, -spot.x, -spot.y);
+    const obstacles = obstaclesAround(spot, spots, view.zoom).concat(controls.map(fromSpot));
+    spot.callout = findCallout(shapesOf(spot), obstacles, fromSpot(room));
+    return spot.callout;
   }
 
-  const labelsBefore = new Map(previous.map(({ cluster, label }) => [cluster.key, label]));
+  // A card takes the place of its disc, which may make room for a neighbour that was passed over.
+  const passedOver = [];
   for (const spot of spots) {
-    const before = labelsBefore.get(spot.cluster.key);
-    if (before) claim(spot, before, TOLERATED_CUT);
+    if (spot.callout || spot.outside > 0) continue;
+    if (!tryCallout(spot)) passedOver.push(spot);
+    else passedOver.filter((other) => !other.callout && areNeighbours(spot, other)).forEach(tryCallout);
   }
-  for (const spot of spots) {
-    if (spot.label || spot.outside > -HALF_DISC) continue;
-    [0, 1].some((shapeIndex) => SIDES.some((side) => claim(spot, { side, shapeIndex }, 0)));
-  }
-  return spots.map(({ cluster, box = DISC_BOX, label }) => ({ cluster, box, label }));
+  return spots.map(({ cluster, callout }) => ({ cluster, box: callout?.card ?? DISC, callout }));
 }
 
-/** A `layOutBubbles` that remembers its last result for as long as the zoom step stays the same. */
+/** A `layOutBubbles` that remembers its last result until the zoom step or the set of stories changes. */
 export function createSteadyLayout() {
-  let last = { step: null, bubbles: [] };
+  let last = { scene: null, bubbles: [] };
   return (clustersAt, view, options) => {
     const step = zoomStepOf(view.zoom);
-    const previous = step === last.step ? last.bubbles : [];
-    last = { step, bubbles: layOutBubbles(clustersAt, view, { ...options, previous }) };
+    const scene = `${step} ${clustersAt(step).map(({ count }) => count)}`;
+    const previous = scene === last.scene ? last.bubbles : [];
+    last = { scene, bubbles: layOutBubbles(clustersAt, view, { ...options, previous }) };
     return last.bubbles;
   };
 }

@@ -5,18 +5,20 @@ const HEADLINE_LENGTH = 60;
 
 /** Two discs of this size, 50 px apart in any direction, can't overlap even as squares. */
 export const DISC_SIZE = 34;
-export const BUBBLE = { fontSize: 12, lineHeight: 15, placeFontSize: 11, padding: 6 };
+export const BUBBLE = { fontSize: 12, lineHeight: 15, headerFontSize: 11, headerHeight: 18, padding: 6 };
 /** The widths that a headline's column may take, best first. */
-const TEXT_WIDTHS = [142, 96];
-const NARROWEST_TEXT = 64;
+const TEXT_WIDTHS = [148, 100];
+const NARROWEST_TEXT = 100;
 const MOST_LINES = 6;
+/** The padding and the border, on both sides. */
+const FRAME = 2 * (BUBBLE.padding + 1);
 
 /** In ems, on the generous side of San Francisco, Roboto and Arial. */
 function characterWidth(character) {
   if (character >= '\u1100' && (character < '\u2010' || character > '\u2027')) return 1;
   if (" .,:;'’‘!|iljIftr-".includes(character)) return 0.34;
   if ('mwMW—…%@'.includes(character)) return 0.94;
-  return character >= 'A' && character <= 'Z' ? 0.72 : 0.6;
+  return character >= 'A' && character <= 'Z' ? 0.7 : 0.58;
 }
 
 const SPACE_WIDTH = 0.3;
@@ -55,18 +57,18 @@ function measure(title, textScale) {
   const shapes = TEXT_WIDTHS.map((textWidth) => wrap(runs, textWidth / BUBBLE.fontSize))
     .filter(({ lines }, index) => index === 0 || lines <= MOST_LINES)
     .map(({ lines, longest }) => ({
+      headline,
       lines,
-      width: DISC_SIZE + Math.ceil(Math.max(longest * em, NARROWEST_TEXT * textScale)) + 2 * BUBBLE.padding + 2,
-      // One more line names the place.
-      height: Math.ceil((lines + 1) * BUBBLE.lineHeight * textScale) + 2 * BUBBLE.padding,
+      width: Math.ceil(Math.max(longest * em, NARROWEST_TEXT * textScale)) + FRAME,
+      height: Math.ceil((BUBBLE.headerHeight + lines * BUBBLE.lineHeight) * textScale) + FRAME,
     }));
-  return { headline, shapes, textScale };
+  return { shapes, textScale };
 }
 
 const measured = new WeakMap();
 
-/** The article's headline, cut to length, and the `{ width, height, lines }` boxes that would hold it. */
+/** The cards that would hold the article's headline, cut to length, best first: `{ headline, lines, width, height }`. */
 export function measureHeadline(article, textScale) {
   if (measured.get(article)?.textScale !== textScale) measured.set(article, measure(article.title, textScale));
-  return measured.get(article);
+  return measured.get(article).shapes;
 }

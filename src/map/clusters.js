@@ -34,7 +34,7 @@ function toCluster(seed, points) {
     count += point.articles.length;
     if (outranks(point.top, top)) top = point.top;
   }
-  return { key: seed.key, lat: seed.lat, lng: seed.lng, x: seed.x, y: seed.y, points, count, top };
+  return { key: seed.key, lat: seed.lat, lng: seed.lng, x: seed.x, y: seed.y, seed, points, count, top };
 }
 
 /**

@@ -1,8 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../components/base/AppText';
 import Icon from '../components/base/Icon';
-import { useTheme } from '../components/base/theming';
-import { TYPE } from '../config/theme';
 import ListScreen from '../screens/ListScreen';
 import MapScreen from '../screens/MapScreen';
 import SettingsScreen from '../screens/SettingsScreen';
@@ -18,23 +17,25 @@ const TABS = [
   { name: 'Settings', component: SettingsScreen, icon: 'settings' },
 ];
 
+const toneOf = (focused) => (focused ? 'primary' : 'secondary');
+
 export default function Tabs() {
   const t = useT();
-  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const screenOptions = {
     headerShown: false,
-    tabBarInactiveTintColor: colors.secondary,
     tabBarStyle: { height: 56 + bottom },
-    tabBarLabelStyle: TYPE.caption,
-    tabBarAllowFontScaling: false,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabel: ({ focused, children }) => (
+      <AppText type="caption" tone={toneOf(focused)} allowFontScaling={false}>
+        {children}
+      </AppText>
+    ),
   };
   const optionsFor = (name, icon) => ({
     title: t(`tabs.${name}`),
     tabBarAccessibilityLabel: t(`tabs.${name}`),
-    tabBarIcon: ({ focused }) => (
-      <Icon name={focused ? icon : `${icon}-outline`} size={24} tone={focused ? 'primary' : 'secondary'} />
-    ),
+    tabBarIcon: ({ focused }) => <Icon name={focused ? icon : `${icon}-outline`} size={24} tone={toneOf(focused)} />,
   });
   return (
     <Navigator screenOptions={screenOptions}>

@@ -19,11 +19,11 @@ export const MAP_ORNAMENTS = [{ left: 0, top: 0, right: 140, bottom: 40 }];
 
 const toStop = ({ lng, lat, zoom }) => ({ centerCoordinate: [lng, lat], zoomLevel: zoom });
 
-/** Holds a view at a coordinate. `frame` is the view's box, relative to that point. */
-export function MapMarker({ lng, lat, frame, children }) {
+/** Holds a view at a coordinate. `frame` is the view's box, which must hold that point. */
+export function MapMarker({ lng, lat, frame, inFront, children }) {
   const anchor = { x: -frame.left / frame.width, y: -frame.top / frame.height };
   return (
-    <MarkerView coordinate={[lng, lat]} anchor={anchor} allowOverlap>
+    <MarkerView coordinate={[lng, lat]} anchor={anchor} allowOverlap isSelected={inFront} pointerEvents="box-none">
       {children}
     </MarkerView>
   );

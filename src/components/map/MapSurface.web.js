@@ -24,7 +24,8 @@ export function MapMarker({ lng, lat, frame, children }) {
   const [marker] = useState(() => new Marker({ element: document.createElement('div'), anchor: 'top-left' }));
   useLayoutEffect(() => {
     marker.setLngLat([lng, lat]).addTo(map);
-    // The bubble inside is the button.
+    // Only the bubble inside is a button, and only it takes clicks.
+    marker.getElement().style.pointerEvents = 'none';
     ['role', 'aria-label', 'tabindex'].forEach((name) => marker.getElement().removeAttribute(name));
     return () => marker.remove();
   }, [map, marker, lng, lat]);
