@@ -1,0 +1,166 @@
+import assert from 'node:assert/strict';
+import { demoFeeds } from '../../scripts/standIn/demoHeadlines.js';
+import { appTest, eventually, titled } from './harness.js';
+
+const EUROPE = { lng: 5, lat: 46, zoom: 3.5 };
+
+appTest(
+  'acceptance 1: a fresh install fetches its sources and shows clusters and the update time',
+  async ({ open, publisher }) => {
+    const feeds = demoFeeds();
+    const sources = feeds.map(({ id, name, language, items }) => ({
+      id,
+      name,
+      language,
+      url: publisher.publish(id, { items }),
+    }));
+    const reader = await open({ sources });
+    await reader.testId('bubble').nth(5).waitFor({ timeout: 15_000 });
+    await reader.see(/^Updated \d\d:\d\d$/);
+    const english = feeds.filter(({ language }) => language === 'en').map(({ id }) => id);
+    assert.deepEqual(publisher.requests.map(({ id }) => id).sort(), english.sort());
+  },
+);
+
+appTest(
+  'acceptance 2: going back from an article finds the same camera and sheet, and the article read',
+  async ({ open }) => {
+    const reader = await open({
+      feeds: { wire: titled('Floods hit Valencia', 'Bridge reopens in Lisbon', 'Fair opens in Tokyo') },
+    });
+    await reader.tap(/^2 stories/);
+    const before = await reader.settledBubbles();
+    const camera = await reader.camera();
+    assert.ok(camera.zoom > 2);
+
+    await reader.tap(/Floods hit Valencia$/);
+    await reader.testId('preview').getByTestId('unread-dot').waitFor();
+    await reader.tap('Open article: Floods hit Valencia');
+    await reader.testId('article').waitFor();
+    await reader.back();
+
+    await reader.testId('preview').waitFor();
+    assert.equal(await reader.testId('preview').getByTestId('unread-dot').count(), 0);
+    assert.deepEqual(await reader.settledBubbles(), before);
+    assert.deepEqual(await reader.camera(), camera);
+
+    await reader.launch();
+    await reader.role('button', '1 story. Valencia: Floods hit Valencia').waitFor();
+    assert.deepEqual(await reader.camera(), camera);
+  },
+);
+
+appTest('acceptance 3: "Floods hit Valencia" is placed at Valencia in Spain with high confidence', async ({ open }) => {
+  const reader = await open({
+    feeds: { wire: titled('Floods hit Valencia') },
+    camera: { lng: -0.38, lat: 39.47, zoom: 8 },
+  });
+  await reader.tap(/Floods hit Valencia$/);
+  for (const text of ['Valencia, Spain', 'High confidence', '“Valencia” is in the headline', 'wire', 'Just now']) {
+    await reader.testId('preview').getByText(text, { exact: true }).waitFor();
+  }
+});
+
+appTest('acceptance 4: unfavoriting the only favorite empties the Favorites list', async ({ open }) => {
+  const reader = await open({
+    feeds: { wire: titled('Floods hit Valencia', 'Bridge reopens in Lisbon') },
+    camera: EUROPE,
+  });
+  await reader.tab('List');
+  await reader.card('Floods hit Valencia').getByLabel('Add to favorites').click();
+  await reader.tab('Favorites');
+  await reader.see('1 favorite');
+  await reader.card('Floods hit Valencia').getByLabel('Remove from favorites').click();
+  await reader.see('No favorites yet');
+  assert.equal(await reader.testId('article-card').count(), 0);
+});
+
+appTest('acceptance 8: choosing 中文 switches every label without a restart', async ({ open }) => {
+  const reader = await open({ feeds: { wire: titled('Floods hit Valencia') }, camera: EUROPE });
+  await reader.updated();
+  await reader.tab('Settings');
+  await reader.tap('中文', 'radio');
+  await reader.see('恢复购买');
+  const latinWords = (await reader.page.locator('body').ariaSnapshot())
+    .match(/(?<=")[^"\n]*(?=")/g)
+    .join(' ')
+    .match(/[A-Za-z]{2,}/g);
+  assert.deepEqual([...new Set(latinWords)].sort(), ['AI', 'English']);
+  await reader.tab('地图');
+  await reader.see(/^更新于 \d\d:\d\d$/);
+  await reader.tap(/Floods hit Valencia$/);
+  await reader.see(/^西班牙 · \p{Script=Han}+$/u);
+  await reader.see('标题中提到“Valencia”');
+});
+
+appTest('a Chinese device starts in Chinese, with the Chinese sources on', async ({ open, publisher }) => {
+  const sources = ['en', 'zh'].map((language) => ({
+    id: language,
+    name: language,
+    language,
+    url: publisher.publish(language, titled('北京迎来初雪')),
+  }));
+  const reader = await open({ sources, locale: 'zh-TW' });
+  await reader.role('button', '1 条新闻，有未读。北京：北京迎来初雪').waitFor();
+  assert.deepEqual(
+    publisher.requests.map(({ id }) => id),
+    ['zh'],
+  );
+});
+
+appTest('with no headlines the map says so', async ({ open }) => {
+  const reader = await open({ feeds: { wire: { items: [] } } });
+  await reader.see('No headlines yet. Pull to refresh or add sources.');
+});
+
+appTest('Unplaced holds what names no place, and feed text stays text', async ({ open }) => {
+  const reader = await open({
+    feeds: { wire: titled('Floods hit Valencia', 'How to type x < y, %{count} & "quotes"') },
+    camera: EUROPE,
+  });
+  await reader.tab('List');
+  await reader.see('1 in the map’s view');
+  await reader.tab('Unplaced');
+  await reader.card('How to type x < y, %{count} & "quotes"').click();
+  await reader.see('Neither the headline nor the summary names a place');
+});
+
+appTest('Open original opens the story with no way back into the app', async ({ open }) => {
+  const reader = await open({ feeds: { wire: titled('Floods hit Valencia') }, camera: EUROPE });
+  await reader.tab('List');
+  await reader.card('Floods hit Valencia').click();
+  const [original] = await Promise.all([reader.context.waitForEvent('page'), reader.tap('Open original')]);
+  await original.waitForURL(/\/stories\//);
+  assert.equal(await original.evaluate(() => window.opener), null);
+});
+
+appTest('the app reopens on the article that was open, and the browser’s back button leaves one', async ({ open }) => {
+  const reader = await open({ feeds: { wire: titled('Floods hit Valencia') }, camera: EUROPE });
+  await reader.tab('List');
+  await reader.card('Floods hit Valencia').click();
+  await reader.testId('article').waitFor();
+  await reader.page.goBack();
+  await reader.card('Floods hit Valencia').click();
+  await reader.testId('article').waitFor();
+  await reader.launch();
+  await reader.role('heading', 'Floods hit Valencia').waitFor();
+  await reader.back();
+  await reader.tab('Unread');
+  await reader.see('All caught up');
+});
+
+appTest('a second tab is told that the database is in use, and nothing is lost', async ({ open }) => {
+  const reader = await open({ feeds: { wire: titled('Floods hit Valencia') }, camera: EUROPE });
+  await reader.updated();
+  const second = await reader.context.newPage();
+  await second.goto(reader.origin);
+  await second.getByText('Your saved news can’t be opened').waitFor();
+  await reader.page.close();
+  await eventually(async () => {
+    await second
+      .getByRole('button', { name: 'Retry' })
+      .click({ timeout: 1000 })
+      .catch(() => {});
+    await second.getByTestId('bubble').waitFor({ timeout: 5000 });
+  });
+});
