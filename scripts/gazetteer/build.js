@@ -3,7 +3,7 @@ import { buildHanForms } from './hanForms.js';
 import { inGroupsOf, tablePages, writeModule } from './output.js';
 import { prepareSources } from './sources.js';
 
-const PLACES_PER_PAGE = 32;
+const PLACES_PER_PAGE = 8;
 
 prepareSources();
 writeModule('hanForms', await buildHanForms());
@@ -15,6 +15,7 @@ const { readGeonames } = await import('./geonames.js');
 const { hanNameStarts, hanNameTable, hanWordTable, readChineseWords } = await import('./hanNames.js');
 const { groupByLatinName, latinNameTable } = await import('./latinNames.js');
 const { assemblePlaces, placeRow } = await import('./places.js');
+const { readProvinces } = await import('./provinces.js');
 const { learnUsage } = await import('./usage.js');
 const { readUsCounties } = await import('./usCounties.js');
 const { writeVersion } = await import('./version.js');
@@ -23,14 +24,21 @@ const { readVocabulary, vocabularyTable } = await import('./vocabulary.js');
 const countries = readCountries();
 const { towns, regions } = readGeonames(new Set(countries.map((place) => place.country)));
 nameChineseSeats(towns);
-const places = await assemblePlaces({ countries, regions, counties: readUsCounties(towns, regions), towns });
+const counties = readUsCounties(towns, regions);
+const places = await assemblePlaces({ countries, regions, provinces: readProvinces(towns, regions), counties, towns });
 writeModule('countries', {
   COUNTRIES: countries.map(({ country: code, name, nameZh, lat, lng }) => ({ code, name, nameZh, lat, lng })),
 });
-writeModule('places', {
-  PLACES_PER_PAGE,
-  PLACE_PAGES: inGroupsOf(PLACES_PER_PAGE, places.map(placeRow)).map((page) => page.join(';')),
-});
+const placePages = (row) => inGroupsOf(PLACES_PER_PAGE, places.map(row)).map((page) => `${page.join(';')};`);
+writeModule(
+  'places',
+  {
+    PLACES_PER_PAGE,
+    PLACE_PAGES: placePages(placeRow),
+  },
+  { isAscii: true },
+);
+writeModule('hanLabels', { HAN_LABEL_PAGES: placePages((place) => place.nameZh) });
 
 const vocabulary = readVocabulary();
 const latinNamesakes = groupByLatinName(places);
@@ -39,7 +47,7 @@ writeModule('latinNames', { LATIN_NAME_PAGES: tablePages(latinNameTable(latinNam
 writeModule('latinWords', { LATIN_WORD_PAGES: tablePages(vocabularyTable(vocabulary, usage)) });
 
 const chineseWords = readChineseWords();
-const hanNames = hanNameTable(places, chineseWords);
+const hanNames = hanNameTable(places, chineseWords, vocabulary);
 writeModule('hanNames', { HAN_NAME_STARTS: hanNameStarts(hanNames), HAN_NAME_PAGES: tablePages(hanNames) });
 writeModule('hanWords', { HAN_WORD_PAGES: tablePages(hanWordTable(chineseWords, hanNames)) });
 

@@ -10,6 +10,8 @@ const HAN_COUNTRIES = new Set(['CN', 'TW', 'HK', 'MO', 'JP', 'KR']);
 const PLACE_TAG = 'ns';
 const PERSON_OR_IDIOM_TAG = /^(nr|nrt|nrfg|i|l)$/;
 const DERIVED_ENDING = /[人队语文籍式裔军府城港站岛省市县区州]$/;
+const COUNTY_PROMINENCE = 5.8;
+const EVERYDAY_WORD_COUNT = 60;
 const COMMON_WORD_COUNT = 25;
 
 export function readChineseWords() {
@@ -38,24 +40,35 @@ const isOfficial = (place, key) =>
 function prominenceUnder(place, key) {
   const isMainName = place.nameZh.startsWith(key) || key.startsWith(place.nameZh) || place.countyNames?.includes(key);
   const isSideName = HAN_COUNTRIES.has(place.country) && !isMainName && !isOfficial(place, key);
+  // A county that stands in its prefecture's seat does not share the seat's fame.
+  if (place.countyNames?.includes(key) && !place.nameZh.startsWith(key.slice(0, 2)))
+    return Math.min(place.prominence, COUNTY_PROMINENCE);
   return place.prominence + (isOfficial(place, key) ? 1 : 0) - (isSideName ? 2 : 0);
 }
 
-function trustOf(key, place, word) {
+function trustOf(key, place, word, isPersonName) {
   if (place.kind === 'country') return TRUST.sure;
   const prominence = prominenceUnder(place, key);
   const isPlaceWord = word?.tag === PLACE_TAG;
   const isOtherWord = word && !isPlaceWord && word.count >= 10;
-  if (isOfficial(place, key))
-    return isOtherWord && word.count >= 100 && !/^n[rz]/.test(word.tag) ? TRUST.cued : TRUST.sure;
+  // The few of these that are also everyday words are listed in src/data/placement/doubtfulNames.js.
+  if (isOfficial(place, key)) return TRUST.sure;
   if (key.length > 2 && /[市县省州府郡邦]$/.test(key)) return prominence >= 4.4 ? TRUST.plain : TRUST.cued;
   if (HAN_COUNTRIES.has(place.country)) {
+    if (isOtherWord && word.count >= EVERYDAY_WORD_COUNT && !/^n[rz]/.test(word.tag) && prominence < 7)
+      return TRUST.qualified;
+    // Short Japanese names are mostly surnames too.
+    if (place.country === 'JP' && place.kind === 'city' && key.length === 2 && prominence < 7.2) return TRUST.cued;
+    if (place.countyNames?.includes(key) && !place.nameZh.startsWith(key))
+      return key.length > 2 && !key.endsWith('区') ? TRUST.plain : TRUST.cued;
     if (prominence >= 7 && isPlaceWord) return TRUST.sure;
     if (isOtherWord || /[区镇乡村道]$/.test(key))
       return place.countyNames?.includes(key) ? TRUST.cued : TRUST.qualified;
     if (prominence >= 6 && (isPlaceWord || key.length > 2)) return TRUST.plain;
     return prominence >= 4.4 ? TRUST.cued : TRUST.qualified;
   }
+  if (isPersonName(place.name) && place.kind === 'city' && prominence < 7.8)
+    return prominence >= 6 ? TRUST.cued : TRUST.qualified;
   // The shorter a transliteration, the likelier that it is a word, a person, or part of either.
   const needed = { 2: 7.6, 3: 6.4, 4: 5.6 }[key.length] ?? 0;
   const isPerson = word && /^nr/.test(word.tag);
@@ -71,11 +84,15 @@ function isTakenByWord(place, key, word) {
   return !word.tag.startsWith('nr') || place.prominence < 6.5;
 }
 
-export function hanNameTable(places, words) {
+export function hanNameTable(places, words, { givenNames, surnames }) {
+  const isPersonName = (name) => givenNames.has(name.toLowerCase()) || surnames.has(name.toLowerCase());
   const usableKeys = (place) => keysOf(place).filter((key) => !isTakenByWord(place, key, words.get(key)));
   const namesakes = groupByKey(places, usableKeys, prominenceUnder);
   return new Map(
-    [...namesakes].map(([key, group]) => [key, indexValue(trustOf(key, group[0], words.get(key)), group)]),
+    [...namesakes].map(([key, group]) => [
+      key,
+      indexValue(trustOf(key, group[0], words.get(key), isPersonName), group),
+    ]),
   );
 }
 

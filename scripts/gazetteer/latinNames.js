@@ -27,10 +27,14 @@ function trustOfWord(key, place, prominence, { words, rareWords, givenNames, sur
   const isPerson = givenNames.has(key) || surnames.has(key);
   if (words.has(key) && place.kind === 'region') return TRUST.qualified;
   if (words.has(key)) return prominence >= PROMINENCE.large && share >= 0.25 ? TRUST.cued : TRUST.qualified;
+  // Capitals such as Pyongyang are written of as governments, which hides from the vectors that they are places.
+  if (prominence >= PROMINENCE.major && !isPerson && (share >= 0.05 || place.feature === 'PPLC')) return TRUST.sure;
   if (share === undefined) {
     if (key.length < 5 || isPerson || rareWords.has(key))
       return prominence >= PROMINENCE.town ? TRUST.cued : TRUST.qualified;
-    return place.population >= 15000 || ENGLISH_SPEAKING.has(place.country) ? TRUST.plain : TRUST.cued;
+    return place.population >= 15000 || place.feature === 'PPLC' || ENGLISH_SPEAKING.has(place.country)
+      ? TRUST.plain
+      : TRUST.cued;
   }
   if (share < 0.2) {
     const isTakenByOthers = usage.rank(key) < FREQUENT_RANK || share < 0.03;

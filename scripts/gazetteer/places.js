@@ -11,8 +11,11 @@ const SMALLEST = { anywhere: 15000, englishSpeaking: 1000, widelyNamed: 1000 };
 const WIDELY_NAMED = 25;
 const COUNTRY_PROMINENCE = 12;
 
+// GeoNames gives some of these, such as Port Talbot, no population.
+const isCountyTown = (town) => ENGLISH_SPEAKING.has(town.country) && town.feature === 'PPLA2';
+
 function isShipped(town) {
-  if (town.country === 'US' && town.feature === 'PPLA2') return true;
+  if (isCountyTown(town)) return true;
   if (town.population >= SMALLEST.anywhere || SEATS.has(town.feature)) return true;
   if (town.prefectureNames || town.countyNames || town.country === 'TW') return true;
   if (ENGLISH_SPEAKING.has(town.country)) return town.population >= SMALLEST.englishSpeaking;
@@ -23,9 +26,10 @@ function isShipped(town) {
 // is written about, which corrects GeoNames' uneven populations.
 function prominenceOf(place) {
   if (place.kind === 'country') return COUNTRY_PROMINENCE;
-  const floor = place.prefectureNames ? 300000 : place.countyNames ? 30000 : 500;
+  const isLocalSeat = place.countyNames || place.feature === 'PPLC' || (isCountyTown(place) && place.population === 0);
+  const floor = place.prefectureNames ? 300000 : isLocalSeat ? 30000 : 500;
   const size = Math.log10(Math.max(place.population, floor)) + (ENGLISH_SPEAKING.has(place.country) ? 0.5 : 0);
-  if (place.isCounty) return size + 0.6;
+  if (place.isCounty || place.isProvince) return size + 0.4;
   if (place.kind === 'region') return size + (FEDERATIONS.has(place.country) || place.country === 'GB' ? 1.5 : 0.6);
   const standing = { PPLC: 0.7, PPLA: 0.1, PPLX: -0.4 }[place.feature] ?? 0;
   return size + 0.8 * Math.log10(1 + place.nameCount) + standing;
@@ -49,7 +53,7 @@ function chineseDisplayName({ kind, countyNames, prefectureNames, hanNames: [fir
   return kind === 'city' && first.length > 2 ? first.replace(/市$/, '') : first;
 }
 
-export async function assemblePlaces({ countries, regions, counties, towns }) {
+export async function assemblePlaces({ countries, regions, provinces, counties, towns }) {
   scaleRegionPopulations(regions, countries);
   const japaneseForms = await readOpenccPairs('JPShinjitaiCharacters');
   const order = (a, b) =>
@@ -57,7 +61,7 @@ export async function assemblePlaces({ countries, regions, counties, towns }) {
   const places = [
     ...countries,
     ...[...regions].sort(order),
-    ...[...counties].sort(order),
+    ...[...provinces, ...counties].sort(order),
     ...towns.filter(isShipped).sort(order),
   ];
   const holders = new Map(
@@ -74,7 +78,7 @@ export async function assemblePlaces({ countries, regions, counties, towns }) {
     place.nameZh ??= chineseDisplayName(place);
     place.prominence = prominenceOf(place);
     if (place.kind === 'city') place.parent = holders.get(place.countyCode ?? place.regionCode);
-    if (place.isCounty) place.parent = holders.get(place.regionCode);
+    if (place.isCounty || place.isProvince) place.parent = holders.get(place.regionCode);
     if (place.kind !== 'country') place.parent ??= holders.get(place.country);
   });
   return places;
@@ -85,7 +89,6 @@ export function placeRow(place) {
   const population = Number(place.population.toPrecision(3));
   return [
     place.name,
-    place.nameZh,
     place.kind === 'city' ? '' : place.kind === 'region' ? 'r' : place.country,
     place.parent?.id.toString(36) ?? '',
     Math.round(place.lat * 100),

@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 const SOURCE = new URL('../../src/', import.meta.url);
 const VERSION_FILE = 'placement/version.js';
 const NOT_RULES = new Set([VERSION_FILE, 'data/placement/credits.js']);
-const GENERATED = ['hanForms', 'hanNames', 'hanWords', 'latinNames', 'latinWords', 'places'];
+const GENERATED = ['countries', 'hanForms', 'hanLabels', 'hanNames', 'hanWords', 'latinNames', 'latinWords', 'places'];
 
 const modulesIn = (folder) =>
   readdirSync(new URL(folder, SOURCE), { recursive: true })

@@ -1,17 +1,18 @@
 // Chinese has no spaces, so a name can appear by accident across two words: 日本 in 今日本报. This finds the
 // likeliest way to cut the few characters around a match into words, and sees whether the match survives.
 import { HAN_WORD_PAGES } from '../data/generated/hanWords.js';
-import { memoize } from './memoize.js';
+import { growingTrie } from './hanTrie.js';
 import { searchTable } from './sortedTable.js';
 
 const REACH = 3;
+const NO_CUT = 10000;
 // Weights are base-2 logarithms of counts in a corpus of about 2^26 words.
 const CORPUS_WEIGHT = 26;
 const UNKNOWN_CHARACTER_WEIGHT = 3;
 
-const lookUpWord = memoize((word) => {
+const stepThroughWords = growingTrie((word) => {
   const { value, continues } = searchTable(HAN_WORD_PAGES, word, '');
-  return { weight: value === null ? 0 : parseInt(value, 36), continues };
+  return { value: value === null ? 0 : parseInt(value, 36), continues };
 });
 
 export const isHanAt = (text, at) => {
@@ -20,7 +21,8 @@ export const isHanAt = (text, at) => {
 };
 
 /** How common `word` is, from 0 for unknown to about 20. */
-export const wordWeight = (word) => lookUpWord(word).weight;
+export const wordWeight = (word) =>
+  [...word].reduce((node, char) => stepThroughWords(node, char.charCodeAt(0)), null).value;
 
 /**
  * Null if ordinary words explain the text better than a name of this `weight` from `start` to `end`. Otherwise
@@ -32,8 +34,9 @@ export function cutAround(text, start, end, weight) {
   while (from > start - REACH && isHanAt(text, from - 1)) from--;
   while (to < end + REACH && isHanAt(text, to)) to++;
 
-  const costs = [0];
-  const wordStarts = [];
+  const costs = new Array(to - from + 1).fill(NO_CUT);
+  const wordStarts = new Array(to - from + 1).fill(from);
+  costs[0] = 0;
   const offer = (wordStart, wordEnd, likelihood) => {
     const cost = costs[wordStart - from] + CORPUS_WEIGHT - likelihood;
     if (cost >= costs[wordEnd - from]) return;
@@ -42,16 +45,20 @@ export function cutAround(text, start, end, weight) {
   };
   for (let at = from; at < to; at++) {
     if (at === start) offer(start, end, weight);
+    let word = null;
     for (let next = at + 1; next <= to; next++) {
-      const word = lookUpWord(text.slice(at, next));
-      if (word.weight > 0 || next === at + 1) offer(at, next, word.weight || UNKNOWN_CHARACTER_WEIGHT);
+      word = stepThroughWords(word, text.charCodeAt(next - 1));
+      if (word.value > 0 || next === at + 1) offer(at, next, word.value || UNKNOWN_CHARACTER_WEIGHT);
       if (!word.continues) break;
     }
   }
 
   let cut = to;
   let cutAfter = to;
-  while (cut > end) [cutAfter, cut] = [cut, wordStarts[cut - from]];
+  while (cut > end) {
+    cutAfter = cut;
+    cut = wordStarts[cut - from];
+  }
   if (cut !== end || wordStarts[end - from] !== start) return null;
   return { isLoneBefore: start > from && wordStarts[start - from] === start - 1, isLoneAfter: cutAfter === end + 1 };
 }

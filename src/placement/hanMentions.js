@@ -3,7 +3,7 @@ import * as CONTEXT from '../data/placement/chineseContext.js';
 import { toSimplified } from '../utils/hanScript.js';
 import { findHanAbbreviations } from './hanAbbreviations.js';
 import { cutAround } from './hanBoundaries.js';
-import { hanSecondCharacters, lookUpHan } from './lexicon.js';
+import { hanNameStarts, pairSlot, stepThroughHanNames } from './lexicon.js';
 import { listOf } from './lists.js';
 import { lazy } from './memoize.js';
 import { createMention, NEEDS } from './mention.js';
@@ -46,8 +46,9 @@ function isPartOfPersonName(text, { entry, start, end, cut }) {
   }
   const isDistinct =
     entry.trust === TRUST.sure && (end - start > 3 || (likeliest.kind === 'country' && end - start > 2));
-  if (isDistinct || (likeliest.kind === 'country' && text[end - 1] === '国')) return false;
+  if (likeliest.kind === 'country' && (isDistinct || text[end - 1] === '国')) return false;
   if (NAME_DOT.test(text[start - 1] ?? '') || NAME_DOT.test(text[end] ?? '')) return true;
+  if (isDistinct) return false;
   return (
     (cut.isLoneBefore && transliteration.has(text[start - 1])) || (cut.isLoneAfter && transliteration.has(text[end]))
   );
@@ -69,7 +70,9 @@ function needsOf(text, match) {
   const isCued = cueAfter.test(after) || cueBefore.test(text.slice(Math.max(0, start - LONGEST_CUE), start));
   if (entry.trust === TRUST.cued) {
     if (isCued && (end - start > 2 || entry.isListed || entry.places()[0].prominence >= 6)) return NEEDS.nothing;
-    return isNative && !isCued ? NEEDS.region : NEEDS.country;
+    return isNative && !isCued && !(entry.isListed || entry.places()[0].country === 'JP')
+      ? NEEDS.region
+      : NEEDS.country;
   }
   if (isNative) return isCued || end - start > 2 ? NEEDS.region : NEEDS.qualifier;
   return isCued || end - start > 3 ? NEEDS.country : NEEDS.qualifier;
@@ -80,7 +83,7 @@ function isFigurative(text, { entry, start, end }) {
   const { nationality, capitals, governmentVerb, beforeGovernment, cueBefore } = context();
   const before = text.slice(Math.max(0, start - LONGEST_CUE), start);
   const after = text.slice(end, end + LONGEST_CUE);
-  if (cueBefore.test(before)) return false;
+  if (before.endsWith('在') || cueBefore.test(before)) return false;
   if (capitals.has(entry.key)) return governmentVerb.test(after) || beforeGovernment.test(before);
   return entry.places()[0].kind === 'country' && (nationality.test(after) || before.endsWith('亲'));
 }
@@ -88,10 +91,10 @@ function isFigurative(text, { entry, start, end }) {
 /** The longest entry at `start` that is not cut through by ordinary words. */
 function longestMatchAt(text, start) {
   const found = [];
-  for (let end = start + 2; end <= text.length; end++) {
-    const { entry, continues } = lookUpHan(text.slice(start, end));
-    if (entry) found.push(entry);
-    if (!continues) break;
+  let node = null;
+  for (let at = start; at < text.length && node?.continues !== false; at++) {
+    node = stepThroughHanNames(node, text.charCodeAt(at));
+    if (node.value) found.push(node.value);
   }
   while (found.length > 0) {
     const entry = found.pop();
@@ -107,11 +110,11 @@ function longestMatchAt(text, start) {
 
 export function findHanMentions(source) {
   const text = toSimplified(source);
-  const seconds = hanSecondCharacters();
+  const starts = hanNameStarts();
   const mentions = [];
   let unmatched = '';
   for (let at = 0; at < text.length - 1; at++) {
-    if (!seconds.get(text[at])?.includes(text[at + 1])) continue;
+    if (starts[pairSlot(text.charCodeAt(at), text.charCodeAt(at + 1))] === 0) continue;
     const match = longestMatchAt(text, at);
     if (!match) continue;
     const needs = needsOf(text, match);
@@ -120,7 +123,8 @@ export function findHanMentions(source) {
       mention.isFigurative = isFigurative(text, match);
       mentions.push(mention);
     }
-    if (match.entry.trust < TRUST.plain && needs !== NEEDS.nothing) continue;
+    // A name that probably is none must not hide what overlaps it.
+    if (match.entry.trust === TRUST.qualified) continue;
     unmatched += text.slice(unmatched.length, at) + ' '.repeat(match.end - at);
     at = match.end - 1;
   }

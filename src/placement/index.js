@@ -1,11 +1,12 @@
 // Text in, place and confidence out. docs/placement.md explains the rules.
 import { withoutOutletCredit } from './datelines.js';
-import { labelsOf } from './labels.js';
+import { describePlace } from './labels.js';
 import { NEEDS } from './mention.js';
-import { findMentions, hasOtherSense, withoutOtherSenses } from './mentions.js';
+import { findMentions } from './mentions.js';
 import { resolveNamesakes } from './namesakes.js';
 import { ROLE } from './overlay.js';
 import { rankMentions } from './ranking.js';
+import { hasOtherSense, preferCountrySenses, withoutOtherSenses } from './senses.js';
 import { TRUST } from './trust.js';
 
 // News names its place early, and a feed that sends whole articles must not stall a refresh.
@@ -27,7 +28,8 @@ function chooseMention(fields) {
   const isSettled = inTitle.some((mention) => mention.role !== ROLE.hint) && inTitle.every(isBeyondDoubt);
   const mentions = isSettled || !fields.summary ? inTitle : [...inTitle, ...findMentions(fields.summary, 'summary')];
   if (mentions.length === 0) return null;
-  return rankMentions(resolveNamesakes(withoutOtherSenses(mentions, fields), fields));
+  const ofPlaces = preferCountrySenses(withoutOtherSenses(mentions, fields), fields);
+  return rankMentions(resolveNamesakes(ofPlaces, fields));
 }
 
 /** Places one headline. `evidence` is the words that did it, as the source wrote them. */
@@ -40,11 +42,10 @@ export function placeHeadline({ title, summary }) {
   if (!winner) return { confidence: 'none', place: null, evidence: null };
 
   const { place, field, start, end, role, isDateline } = winner.mention;
-  const { country, lat, lng, kind } = place;
   const via = isDateline ? 'dateline' : role === ROLE.name ? 'name' : 'alias';
   return {
     confidence: winner.confidence,
-    place: { ...labelsOf(place), country, lat, lng, kind },
+    place: describePlace(place),
     evidence: { text: fields[field].slice(start, end), field, via },
   };
 }

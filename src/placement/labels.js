@@ -4,20 +4,18 @@ import { definitionsOf } from './lists.js';
 import { lazy, memoize } from './memoize.js';
 import { findPlace } from './places.js';
 
-const linesByCountry = lazy(() => {
-  const lines = new Map();
-  for (const line of definitionsOf(NAMES)) {
-    const country = line.subject.split(', ')[1];
-    if (country) lines.set(country, [...(lines.get(country) ?? []), line]);
-  }
-  return lines;
+const allLines = lazy(() => definitionsOf(NAMES).map((line) => ({ ...line, country: line.subject.split(', ')[1] })));
+
+const linesByPlace = memoize((country) => {
+  const lines = allLines().filter((line) => line.country === country);
+  return new Map(lines.map((line) => [findPlace(line.subject), line]));
 });
 
-/** A place shows as its line in names.js writes it, since GeoNames' own names may be dated or regional. */
-export const labelsOf = memoize((place) => {
-  const line = linesByCountry()
-    .get(place.country)
-    ?.find(({ subject }) => findPlace(subject) === place);
+/** What the app is told of a place. It shows as names.js writes it, since GeoNames' names may be dated or regional. */
+export const describePlace = memoize((place) => {
+  const { country, lat, lng, kind } = place;
+  const line = linesByPlace(country).get(place);
   const chinese = line?.items.find(hasHan);
-  return { name: line?.subject.split(', ')[0] ?? place.name, nameZh: chinese ? toSimplified(chinese) : place.nameZh };
+  const name = line?.subject.split(', ')[0] ?? place.name;
+  return Object.freeze({ name, nameZh: chinese ? toSimplified(chinese) : place.nameZh, country, lat, lng, kind });
 });

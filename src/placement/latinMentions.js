@@ -11,6 +11,7 @@ import { TRUST } from './trust.js';
 
 const DROP = -1;
 const NO_WORD = { text: '', key: '', isCapitalised: false, isLower: false, isAllCaps: false };
+const ACCENTED = /[^\x00-\x7f]/;
 const WELL_KNOWN = 7.6;
 const STATE_ABBREVIATION = /^(?:(?:[A-Z][a-z]*\.){1,2}|[A-Z]{2}\b)/;
 
@@ -59,7 +60,7 @@ function followsTitle({ before, twoBefore }) {
 }
 
 function isPerson(around) {
-  const { text, entry, last, before, after, precedesPlace } = around;
+  const { text, entry, last, after, precedesPlace } = around;
   const uses = usesOf(entry.key);
   const isFirstNameOften = lists().ALSO_FIRST_NAMES.has(entry.key);
   const canBePerson = entry.trust < TRUST.sure || uses.surname || isFirstNameOften;
@@ -107,22 +108,33 @@ function precedesPersonName({ text, entry, last, after, precedesPlace }) {
 const isNamedAsSettlement = ({ before, twoBefore }) => before.key === 'of' && lists().SETTLEMENTS.has(twoBefore.key);
 
 function hasCue(around, isWord) {
-  const { before, after, isPossessive } = around;
-  const { LOCATIVES, DIRECTIONS, PLACE_NOUNS, LOCAL_NOUNS } = lists();
+  const { entry, before, twoBefore, after, isPossessive } = around;
+  const { LOCATIVES, STRIKING_VERBS, DISASTERS, DIRECTIONS, PLACE_NOUNS, LOCAL_NOUNS } = lists();
   if (PLACE_NOUNS.has(after.key) || (!isWord && LOCAL_NOUNS.has(after.key))) return true;
-  return !isPossessive && (LOCATIVES.has(before.key) || (before.isLower && DIRECTIONS.has(before.key)));
+  if (isPossessive) return false;
+  if (STRIKING_VERBS.has(before.key)) {
+    const { given, surname } = usesOf(entry.key);
+    return DISASTERS.has(twoBefore.key) || !(given || surname || isWord || entry.written);
+  }
+  return LOCATIVES.has(before.key) || (before.isLower && DIRECTIONS.has(before.key));
 }
 
 function needsOfName(around) {
   const { text, entry, first, last, after, isPossessive } = around;
   if (isPerson(around)) return NEEDS.isPerson;
   if (isBorrowed(around) || isAcronym(around)) return DROP;
-  const isWord = text.words.slice(first, last + 1).every((word) => usesOf(word.key).word);
+  // Malé and Réunion are not the words that their keys spell.
+  const isWord = text.words.slice(first, last + 1).every((word) => usesOf(word.key).word && !ACCENTED.test(word.text));
   const [likeliest] = entry.places();
   // "Madison County" is seldom where Madison is.
   if (after.key === 'county' && likeliest.country === 'US') return NEEDS.region;
   if (entry.key.endsWith('-county')) return entry.trust === TRUST.qualified ? NEEDS.region : NEEDS.nothing;
-  if (entry.key.startsWith('st-') && likeliest.prominence < WELL_KNOWN && (isPossessive || entry.key.endsWith('-s')))
+  if (
+    entry.key.startsWith('st-') &&
+    !entry.isListed &&
+    likeliest.prominence < WELL_KNOWN &&
+    (isPossessive || entry.key.endsWith('-s'))
+  )
     return NEEDS.region;
   if (likeliest.kind === 'country' && after.key === 'river') return DROP;
   if (!text.hasCapital && (isWord || entry.trust < TRUST.sure)) return DROP;
@@ -139,12 +151,13 @@ function needsOfName(around) {
         ? NEEDS.region
         : NEEDS.qualifier;
   }
-  if (entry.trust === TRUST.plain || isNamedAsSettlement(around)) return NEEDS.nothing;
+  const isSpeltAsPlace = entry.isListed && ACCENTED.test(text.words[first].text);
+  if (entry.trust === TRUST.plain || isSpeltAsPlace || isNamedAsSettlement(around)) return NEEDS.nothing;
   const isCued = hasCue(around, isWord && first === last);
   if (entry.trust === TRUST.qualified) return isCued ? NEEDS.region : NEEDS.qualifier;
   if (isCued || (isWord && first < last && likeliest.population >= 15000)) return NEEDS.nothing;
   const uses = usesOf(entry.key);
-  return isWord || uses.given || uses.surname ? NEEDS.region : NEEDS.country;
+  return !entry.isListed && (isWord || uses.given || uses.surname) ? NEEDS.region : NEEDS.country;
 }
 
 function needsOfAlias(around) {
@@ -158,6 +171,7 @@ function needsOfAlias(around) {
   }
   if (!text.hasCapital && usesOf(entry.key).word) return DROP;
   if (usesOf(entry.key).surname && followsGivenName(around)) return DROP;
+  if (after.isCapitalised && text.caseTells && lists().NAME_ENDINGS.has(after.key)) return DROP;
   const following = /^[ -]$/.test(text.gaps[last + 1]) ? (text.words[last + 1] ?? NO_WORD) : NO_WORD;
   if (entry.written !== entry.written.toUpperCase() && NOT_NATIONAL.has(following.key)) return DROP;
   if (text.caseTells && after.isCapitalised && lists().LANDSCAPE_NOUNS.has(after.key)) return DROP;
@@ -205,6 +219,11 @@ function toMention(around, needs) {
   const end = text.starts[last] + text.words[last].text.length + (isDotted ? 1 : 0);
   const mention = createMention(entry, text.starts[first], end, needs);
   mention.isFigurative = isFigurative(around);
+  // With its accent, San José is in Costa Rica.
+  if (mention.places.length > 1 && ACCENTED.test(text.words[last].text)) {
+    const spelt = mention.places.find((place) => place.name.endsWith(text.words[last].text));
+    if (spelt?.prominence >= WELL_KNOWN - 1) mention.places = [...new Set([spelt, ...mention.places])];
+  }
   const { REGION_NOUNS } = lists();
   if (REGION_NOUNS.has(after.key) || (before.key === 'of' && REGION_NOUNS.has(twoBefore.key))) {
     const regions = mention.places.filter(

@@ -4,10 +4,12 @@ import { ENGLISH_MARKERS, FOREIGN_MARKERS } from '../data/placement/englishConte
 import { foldWord, LATIN_WORD, WORD_JOINER } from './keys.js';
 import { keySetOf } from './lists.js';
 import { lazy, memoize } from './memoize.js';
+import { latinOverlay } from './overlay.js';
 import { searchTable } from './sortedTable.js';
 
 const SEPARATED_WORDS = new RegExp(`(${LATIN_WORD.source})`);
 const SENTENCE_BREAK = /[.!?:;|—–“‘"(]|\s['-]/;
+const ENGLISH_SHARE = 0.4;
 const TITLE_CASE_SHARE = 0.8;
 
 const languageVotes = lazy(
@@ -23,7 +25,16 @@ const describe = memoize((text) => {
   const isCapitalised = text[0] !== text[0].toLowerCase();
   const isLower = text[0] !== text[0].toUpperCase();
   const isAllCaps = isCapitalised && text === text.toUpperCase();
-  return { text, key, isCapitalised, isLower, isAllCaps, vote: isLower ? (languageVotes().get(key) ?? 0) : 0 };
+  const vote = isLower ? (languageVotes().get(key) ?? 0) : 0;
+  return {
+    text,
+    key,
+    isCapitalised,
+    isLower,
+    isAllCaps,
+    vote,
+    startsListedPhrase: latinOverlay().lowerCaseStarts.has(key),
+  };
 });
 
 /** What else a key can be: an ordinary `word`, a `given` name, a `surname`. */
@@ -42,7 +53,10 @@ export function readLatinText(text) {
   const gaps = [pieces[0]];
   const starts = [];
   let offset = pieces[0].length;
-  let [lower, capitalised, allCaps, votes] = [0, 0, 0, 0];
+  let lower = 0;
+  let capitalised = 0;
+  let allCaps = 0;
+  let votes = 0;
   let hasCapital = false;
   for (let at = 1; at < pieces.length; at += 2) {
     const word = describe(pieces[at]);
@@ -60,7 +74,21 @@ export function readLatinText(text) {
   const isTitleCase =
     capitalised >= TITLE_CASE_SHARE * (capitalised + lower) && lower < 3 && !hasLowerOrdinaryWord(words, lower);
   const isAllCaps = lower === 0 && allCaps > 0 && allCaps === capitalised;
-  return { words, gaps, starts, isAllCaps, hasCapital, caseTells: hasCapital && !isTitleCase, isEnglish: votes >= 0 };
+  return {
+    words,
+    gaps,
+    starts,
+    isAllCaps,
+    hasCapital,
+    caseTells: hasCapital && !isTitleCase,
+    isEnglish: votes >= 0 || isMostlyEnglish(words),
+  };
+}
+
+// The "de" of Santiago de Cuba does not make a headline Spanish.
+function isMostlyEnglish(words) {
+  const long = words.filter((word) => word.text.length > 3);
+  return long.filter((word) => usesOf(word.key).word).length >= ENGLISH_SHARE * long.length;
 }
 
 // Title Case leaves only words such as "with" and "from" in lower case.

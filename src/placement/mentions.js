@@ -1,25 +1,13 @@
 // Stage one and two for a field: find the names in either script, and drop those that are not places.
-import { OTHER_SENSES } from '../data/placement/doubtfulNames.js';
 import { hasHan } from '../utils/hanScript.js';
 import { findDatelines } from './datelines.js';
 import { findHanMentions } from './hanMentions.js';
-import { nameKey } from './keys.js';
 import { findLatinMentions } from './latinMentions.js';
-import { definitionsOf } from './lists.js';
-import { lazy } from './memoize.js';
 import { NEEDS } from './mention.js';
 import { ROLE } from './overlay.js';
 import { TRUST } from './trust.js';
 
-const LATIN_LETTERS = /[A-Za-z]{2}/;
-
-// In a story about cooking, a nationality is a cuisine.
-const COOKING = /\b[Rr]ecipes\b/;
-
-const otherSenses = lazy(() => {
-  const pattern = (items) => new RegExp(hasHan(items[0]) ? items.join('|') : `\\b(?:${items.join('|')})s?\\b`, 'i');
-  return new Map(definitionsOf(OTHER_SENSES).map(({ subject, items }) => [nameKey(subject), pattern(items)]));
-});
+const LATIN_NAME = /[A-Z][a-z]{3}/;
 
 function markDatelines(mentions, text, isHan) {
   for (const [start, end] of findDatelines(text, isHan)) {
@@ -36,7 +24,7 @@ function markDatelines(mentions, text, isHan) {
 
 export function findMentions(text, field) {
   const isHan = hasHan(text);
-  let mentions = LATIN_LETTERS.test(text) || !isHan ? findLatinMentions(text) : [];
+  let mentions = !isHan || LATIN_NAME.test(text) ? findLatinMentions(text) : [];
   if (isHan) {
     // Latin words inside Chinese text are mostly brands and the spellings of people's names.
     mentions = [
@@ -47,17 +35,4 @@ export function findMentions(text, field) {
   for (const mention of mentions) mention.field = field;
   if (field === 'summary' && mentions.length > 0) markDatelines(mentions, text, isHan);
   return mentions.sort((a, b) => a.start - b.start);
-}
-
-export const hasOtherSense = (mention) => otherSenses().has(mention.key);
-
-/** Drops a name that the story shows to be a person ("Jordan" after "Michael Jordan") or a thing (a roast turkey). */
-export function withoutOtherSenses(mentions, fields) {
-  const story = `${fields.title} ${fields.summary}`;
-  const people = mentions.filter((mention) => mention.needs === NEEDS.isPerson).map((mention) => mention.key);
-  return mentions.filter((mention) => {
-    if (people.includes(mention.key)) return false;
-    if (mention.role === ROLE.alias && COOKING.test(story)) return false;
-    return !otherSenses().get(mention.key)?.test(story);
-  });
 }

@@ -1,11 +1,11 @@
 // The edited lists of src/data/placement, gathered under lookup keys. They overrule the generated tables.
 import { ALIASES, SHARED_ALIASES, TOWN_QUALIFIERS } from '../data/placement/aliases.js';
-import { CUED_NAMES, QUALIFIED_NAMES } from '../data/placement/doubtfulNames.js';
+import { CUED_NAMES, PLAIN_NAMES, QUALIFIED_NAMES } from '../data/placement/doubtfulNames.js';
 import { HINTS } from '../data/placement/hints.js';
 import { NAMES } from '../data/placement/names.js';
 import { NOT_PLACES } from '../data/placement/notPlaces.js';
-import { hasHan } from '../utils/hanScript.js';
-import { nameKey, WORD_JOINER } from './keys.js';
+import { hasHan, toSimplified } from '../utils/hanScript.js';
+import { latinKey, WORD_JOINER } from './keys.js';
 import { definitionsOf, listOf } from './lists.js';
 import { lazy } from './memoize.js';
 import { extraLines } from './places.js';
@@ -27,13 +27,20 @@ export const ROLE = {
 function readRules(isHan) {
   const rules = new Map();
   const prefixes = new Set();
+  const lowerCaseStarts = new Set();
   const ruleFor = (written, role) => {
-    const key = nameKey(written);
-    if (rules.get(key)?.role !== role) rules.set(key, { role, written, references: [], trust: TRUST.sure });
-    for (let end = key.length - 1; end > 0; end--) {
-      if (isHan || key[end] === WORD_JOINER) prefixes.add(key.slice(0, end));
+    const key = isHan ? toSimplified(written) : latinKey(written);
+    if (rules.get(key)?.role === role) return rules.get(key);
+    if (isHan) {
+      for (let end = 2; end < key.length; end++) prefixes.add(key.slice(0, end));
+    } else {
+      for (let end = key.indexOf(WORD_JOINER); end > 0; end = key.indexOf(WORD_JOINER, end + 1))
+        prefixes.add(key.slice(0, end));
+      if (written[0] >= 'a' && written[0] <= 'z') lowerCaseStarts.add(key.split(WORD_JOINER)[0]);
     }
-    return rules.get(key);
+    const rule = { role, written, references: [], trust: TRUST.sure };
+    rules.set(key, rule);
+    return rule;
   };
   const inScript = (names) => names.filter((name) => hasHan(name) === isHan);
   const define = (role, definitions) => {
@@ -51,10 +58,11 @@ function readRules(isHan) {
     Array.from(extraLines(), ([subject, { names }]) => ({ subject, items: names })),
   );
   define(ROLE.alias, definitionsOf(ALIASES));
+  for (const name of inScript(listOf(PLAIN_NAMES))) ruleFor(name, ROLE.name).trust = TRUST.plain;
   for (const name of inScript(listOf(CUED_NAMES))) ruleFor(name, ROLE.name).trust = TRUST.cued;
   for (const name of inScript(listOf(QUALIFIED_NAMES))) ruleFor(name, ROLE.name).trust = TRUST.qualified;
   for (const phrase of inScript(listOf(NOT_PLACES))) ruleFor(phrase, ROLE.notPlace);
-  return { rules, prefixes };
+  return { rules, prefixes, lowerCaseStarts };
 }
 
 export const latinOverlay = lazy(() => readRules(false));

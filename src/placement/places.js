@@ -1,4 +1,5 @@
 // The places themselves. Each is decoded when first asked for, and is one object from then on.
+import { HAN_LABEL_PAGES } from '../data/generated/hanLabels.js';
 import { LATIN_NAME_PAGES } from '../data/generated/latinNames.js';
 import { PLACE_PAGES, PLACES_PER_PAGE } from '../data/generated/places.js';
 import { COUNTRIES } from '../data/generated/countries.js';
@@ -55,13 +56,27 @@ const extraPlace = memoize((reference) => {
   };
 });
 
+function rowOf(pages, id) {
+  const page = pages[Math.floor(id / PLACES_PER_PAGE)];
+  let start = 0;
+  for (let skipped = id % PLACES_PER_PAGE; skipped > 0; skipped--) start = page.indexOf(';', start) + 1;
+  return page.slice(start, page.indexOf(';', start));
+}
+
 const placeWithId = memoize((id) => {
-  const row = PLACE_PAGES[Math.floor(id / PLACES_PER_PAGE)].split(';')[id % PLACES_PER_PAGE];
-  const [name, nameZh, mark, parentId, lat, lng, population, prominence] = row.split('|');
+  const {
+    0: name,
+    1: mark,
+    2: parentId,
+    3: lat,
+    4: lng,
+    5: population,
+    6: prominence,
+  } = rowOf(PLACE_PAGES, id).split('|');
   const parent = parentId ? placeWithId(parseInt(parentId, 36)) : null;
   const place = {
     name,
-    nameZh: nameZh || null,
+    nameZh: rowOf(HAN_LABEL_PAGES, id) || null,
     kind: mark === '' ? 'city' : mark === 'r' ? 'region' : 'country',
     country: parent ? parent.country : mark,
     parent,
@@ -76,8 +91,14 @@ const placeWithId = memoize((id) => {
   return place.kind === 'region' || distanceKm(place, corrected) < SAME_TOWN_KM ? corrected : place;
 }, Infinity);
 
-/** The places of a row in a generated name table: a trust digit, then their ids. */
-export const placesOfRow = (row) => itemsOf(row.slice(1)).map((id) => placeWithId(parseInt(id, 36)));
+// A row of a generated name table is a trust digit, then the ids of its places.
+const idsOfRow = (row) =>
+  row
+    .slice(1)
+    .split(',')
+    .map((id) => parseInt(id, 36));
+
+export const placesOfRow = (row) => idsOfRow(row).map(placeWithId);
 
 /** The place that a list means by "ES", "Valencia, ES", "Quebec, CA, region" or "Red Sea"; null if there is none. */
 export const findPlace = memoize((reference) => {
@@ -90,5 +111,6 @@ export const findPlace = memoize((reference) => {
   }
   const { value } = searchTable(LATIN_NAME_PAGES, latinKey(name), WORD_JOINER);
   const fits = (place) => place.country === country && (kind ? place.kind === kind : place.kind !== 'country');
-  return (value && placesOfRow(value).find(fits)) ?? null;
+  const id = value && idsOfRow(value).find((candidate) => fits(placeWithId(candidate)));
+  return id ? placeWithId(id) : null;
 });

@@ -8,16 +8,16 @@ export const NAME_ENDINGS = `
 
 // Before or after a doubtful name, these make it a place.
 export const CUES_BEFORE = `
-在, 位于, 城市, 首府, 小镇, 城镇, 重镇, 港口, 抵达, 前往, 飞往, 访问, 袭击, 空袭, 攻占, 东部, 西部, 南部, 北部, 中部, 来自
+位于, 城市, 首府, 小镇, 城镇, 重镇, 港口, 抵达, 前往, 飞往, 访问, 袭击, 空袭, 攻占, 东部, 西部, 南部, 北部, 中部, 来自
 `;
 
 export const CUES_AFTER = `
-市(?![场值]), 县, 镇, 乡, 州, 省, 区, 地区, 警方, 机场, 当局, 居民, 附近, 郊, 一带, 发生, 地震, 火山, 车站, 海域, 外海, 港(?![股币])
+市(?![场值]), 县, 镇, 乡, 州, 省, 区, 地区, 市长, 强震, 大火, 遭遇, 暴雨, 洪水, 警方, 市委, 市政府, 警方, 机场, 当局, 居民, 附近, 郊, 一带, 发生, 地震, 火山, 车站, 海域, 外海, 港(?![股币])
 `;
 
 // Characters used mostly to spell foreign names. One left over beside a match shows that the name is longer.
 export const TRANSLITERATION_CHARACTERS = `
-斯尔克尼拉夫娃诺科姆洛莉娜妮丝蒂迪塔卡莫兹茨维奥罗鲁雷莱里瓦耶埃艾伦逊森顿曼弗佛基奇希什齐纳萨赫普托穆贝佩波伯恩娅琳蕾
+斯尔克尼拉夫娃诺科姆洛莉娜妮丝蒂迪塔卡莫兹茨维奥罗鲁雷莱里瓦耶埃艾伦逊森顿曼弗佛基奇希什齐纳萨赫普托穆贝佩波伯恩娅琳蕾达莎丽玛
 `;
 
 // Surnames that are seldom words, so that 王宁波 is a person.

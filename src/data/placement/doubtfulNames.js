@@ -1,16 +1,28 @@
-// Names that are more often something else than the build can tell from its data.
+// Corrections to how far the build trusts a name to mean a place.
+
+// These count unless they are part of a longer proper name, though they are also surnames or words.
+export const PLAIN_NAMES = `
+Cairns, Mackay, Blackburn, Hastings, Preston, Dayton, Barrie, Markham, Wakefield, Bolton, Poole, Sunderland, Plymouth
+Irvine, Redding, Torrance, Stockton, Modesto, Livermore, Greeley, Tallahassee, Ogden, Fargo, Paterson, Reno, Cheyenne, Waco
+Killeen, Billings, Lowell, Salinas, Dudley, Crawley, Slough, Napier, Sevilla, Gent, Perm, Fez, Koln, Nurnberg
+Berkeley, Kobe, Cayenne, Munster, Winston-Salem, Tarawa, Avarua, Hagatna, Ngerulmud, Oryol, Erode, Santo Andre
+`;
 
 // These count only with a cue such as "in" or 市, or when the story names their region.
 export const CUED_NAMES = `
-Nice, Reading, Mobile, Split, Bath, Derby, Darwin, Hamilton, Lincoln, Jackson, Madison, Columbia, Victoria, Male, Kobe
-Santos, Regina, Aurora, Salem, Eugene, Chelsea, Windsor, Stanford, Princeton, Berkeley, Hollywood, Bologna, Como, Tours
+Nice, Reading, Mobile, Split, Bath, Derby, Darwin, Hamilton, Lincoln, Jackson, Madison, Columbia, Victoria, Male
+Santos, Regina, Aurora, Salem, Eugene, Chelsea, Windsor, Stanford, Princeton, Hollywood, Bologna, Como, Tours
 Jersey, Reunion, Amazonas, Kent, Devon, Savannah, Augusta, Mesa, Leon, Natal, Troy, Tyre, Acre, Hue, Hull, Medina, York
-Patagonia, Providence, Georgetown, Sussex, Santa Cruz, Santa Maria, San Juan, Plymouth, Lafayette, Montgomery, Ferguson
-朝阳, 大同, 日照, 长治, 开封, 白银, 来宾, 安康, 普洱, 四平, 三明, 中山, 中卫, 东方, 黄山, 泰山, 北海, 河池, 百色, 乐山, 安顺, 保山, 海东
-海西, 海北, 黄南, 阿里, 林芝, 山南, 昭通, 通化, 松原, 白山, 白城, 黑河, 辽阳, 新乡, 金华, 金昌, 永州, 吉安, 新余, 安阳, 平凉, 定西
-大理, 红河, 文山, 凉山, 黄石, 随州, 鸡西, 宁德, 南平, 玉树, 和田, 兴安, 铁岭, 巴中, 资阳, 达州, 镇江, 丽水, 滨州, 包头, 云浮, 河源, 清远
-米兰, 雪梨, 康城, 金边, 新山, 马赛, 里加, 科隆, 加来, 伯恩, 尼斯, 伯斯, 拉法, 德里, 西港, 千叶, 大马, 沙地, 长岛, 九龙, 黑山, 狮子山
+Patagonia, Providence, Sussex, Santa Cruz, Santa Maria,  Lafayette, Montgomery, Ferguson
+Formosa, Magdalena, Babylon, Guerrero, Hidalgo, Tabasco, Concordia, Arcadia, Milton, Midland, Waterloo, Laguna, Kota, Avalon
+Lakeside, Pontiac, Seneca, Bohemia, Olympia, Santander, Sparta, Bismarck, Helena, Marquette, Ventura, Woodstock, Carthage
+Antioch, Elgin, Livingston, Ponce, Trujillo, Marlborough, Humboldt, Versailles, Bolivar, Leningrad, Canton, Portage, Huron
+朝阳, 大同, 日照, 长治, 开封, 白银, 来宾, 安康, 普洱, 四平, 三明, 中山, 中卫, 东方, 泰山, 北海, 海东, 海西, 海北, 阿里, 山南, 白山, 松原
+红河, 文山, 黄石, 和田, 兴安, 巴中, 河源, 安顺, 金华, 玉树, 大理, 吉安, 新余, 定西, 怒江
+汉堡, 康城, 金边, 新山, 马赛, 里加, 科隆, 加来, 伯恩, 尼斯, 伯斯, 拉法, 德里, 西港, 千叶, 大马, 沙地, 长岛, 九龙, 狮子山
 Matsuyama, Pushkin, Westfield, Coachella, Bergen, Nelson, Carson, Meridian
+Bellingham, Kawasaki, Hitachi, Marburg
+川崎, 山口, 石川, 宫崎, 维多利亚, 亚历山大, 夏洛特, 杰克逊, 永康
 `;
 
 // These count only beside the region or country that holds them.
@@ -22,17 +34,29 @@ Asia, Africa, Europa, Pacific, Atlantic, Oriental, Olympic, Holiday, Liberal, Fe
 Roman, Latina, Latino, Normal, Gay, Bay, Sale, Deal, Best, Most, Along, Of, Wedding, Marks, Boom, Manage, Worms, Harvest
 中央, 东北, 西北, 东南, 西南, 北部, 南部, 东部, 西部, 中部, 北方, 南方, 首都, 中心, 新区, 高新区, 城区, 郊区, 市中区, 北区, 南区, 东区, 西区, 中区
 派拉蒙, 玉山, 华盛, 联邦, 自由, 独立, 和平, 胜利, 光明, 太平, 长安, 新城, 新市, 东海岸, 西海岸
+Xinhua, Nord, Zaire, Nacional, Pomeranian, Balkan, Albion, Cerro, Minas, Stade, Werder, Carrefour, Negara, Bandar, Mandal
+Nagar, Aprilia, Chinatown, Nuevo, Baltic, Caledonia, Buena, Raton, Scotia, Primera, Magna, Volga, Potomac, Sabha, Havre
+Zealand, Dalai, Honda, Thames, Carolina, Meta, Sora, Ajax, Diana, Vladimir, Lara, Ariel, Elizabeth, Joanna, Mary, Anna, Fuji
 `;
 
 // name = words that show that it is not the place, wherever they are in the story.
 export const OTHER_SENSES = `
-Turkey = Thanksgiving, recipe, roast, roasted, gravy, stuffing, poultry, sandwich, burger, brine, leftover, oven, Christmas dinner
+Turkey = Thanksgiving, recipe, roast, roasted, gravy, stuffing, poultry, sandwich, burger, brine, leftover, oven, Christmas dinner, carve, cook, cooking, bird, chef, meat, breast
 Jordan = NBA, N.B.A., sneaker, basketball, Nike, Chicago Bulls
-Phoenix = Joker, mythical
+Phoenix = Joker, mythical, rising, ashes
 Buffalo = herd, bison, sauce, mozzarella, dip, cauliflower
-Cork = wine, bottle
+Cork = wine, bottle, stopper, flooring
 Boulder = climber, landslide, rockfall, hiker
 Cologne = perfume, fragrance, scent
 Queens = drag, king
+雪梨 = 冰糖, 炖, 润肺, 止咳, 水果, 银耳, 川贝
+米兰 = 花香, 昆德拉
 Mecca = shopper, foodie, bingo
+Bondi = attorney general, Justice Department, Trump, Epstein, DOJ
+Osaka = tennis, Grand Slam, Wimbledon, US Open, Australian Open, French Open
+`;
+
+// name = words that make it the country, where news otherwise means a region of that name.
+export const COUNTRY_SENSES = `
+Georgia = parliament, parliamentary, prime minister, PM, MP, EU, E.U., European, NATO, Russia, Russian, Kremlin, Ukraine, Armenia, Azerbaijan, Turkey, Soviet, Black Sea, Caucasus, foreign agent, foreign influence, ruling party, opposition, embassy, ambassador, visa, country, Georgian, rugby, Euro
 `;

@@ -36,13 +36,13 @@ Syndrome, Terrier, Retriever, Spaniel, Marriott
 
 // The same, but only where a capital letter marks them as part of the name.
 export const CAPITALISED_ENDINGS = `
-Road, St, Drive, Lane, Way, Place, Square, Terrace, Court, Crescent
+Road, St, Drive, Lane, Way, Place, Square, Terrace, Crescent
 Post, Globe, Star, Sun, Mail, Daily, Today, Observer, Standard, Review, Monitor, Mirror, Express, Guardian, News
 Morning, Evening, Weekly, Dispatch, Independent, Free, Press, Echo, Insider
 United, Athletic, Rangers, Bulls, Bears, Cubs, Giants, Jets, Nets, Heat, Magic, Kings, Suns, Spurs, Rockets, Warriors
 Eagles, Chiefs, Patriots, Ravens, Lions, Tigers, Vikings, Saints, Falcons, Panthers, Dolphins, Bills, Browns, Colts
 Titans, Raiders, Rams, Chargers, Cardinals, Braves, Royals, Twins, Mariners, Pirates, Nuggets, Jazz, Thunder, Bucks
-Hawks, Hornets, Penguins, Flyers, Capitals, Commanders, Indians, Super, Knight, Maple
+Hawks, Hornets, Penguins, Flyers, Capitals, Commanders, Indians, Maple, Scorchers, Sixers
 Convention, Conventions, Protocol, Agreement, Accord, Accords, Treaty, Declaration, Prize, Award, Awards, Consensus
 `;
 
@@ -58,9 +58,18 @@ Times, Voice, Duke, Duchess, Earl, Countess, Prince, Princess, Marquess, Treaty,
 `;
 
 // Before a doubtful name, these make it a place.
-export const LOCATIVES = `
-in, near, outside, across, around, throughout, hit, hits, strikes, struck, shakes, rocks, batters, lashes, floods
-devastates, ravages, reaches, visits, evacuates
+export const LOCATIVES = `in, near, outside, across, around, throughout`;
+
+// So do these, though a name that could be a person's needs a disaster before the verb: "Tornado hits Jackson".
+export const STRIKING_VERBS = `
+hit, hits, strike, strikes, struck, shake, shakes, rocks, batter, batters, lash, lashes, floods, devastates, ravages
+reaches, visits, evacuates, nears, pounds, grips, swamp, swamps, jolts, rattles, engulfs, sweeps, blankets, threatens
+`;
+
+export const DISASTERS = `
+flood, floods, flooding, storm, storms, tornado, tornadoes, hurricane, cyclone, typhoon, quake, earthquake, tremor, fire
+fires, wildfire, wildfires, bushfire, blaze, snow, snowstorm, blizzard, rain, rains, heatwave, drought, landslide, hail
+blast, explosion, missile, missiles, drone, drones, rockets, airstrike, airstrikes, shelling, outage, blackout, smog
 `;
 
 export const DIRECTIONS = `
@@ -74,12 +83,12 @@ export const SETTLEMENTS = `city, town, village, port, suburb, resort, capital, 
 // After a doubtful name, these make it a place, even where the name is an ordinary word.
 export const PLACE_NOUNS = `
 police, council, councillors, councillor, mayor, mayoral, residents, airport, borough, township, firefighters
-magistrates, constabulary, municipality, cathedral
+man, woman, teen, teenager, magistrates, constabulary, municipality, cathedral
 `;
 
-// The same, except for names that are ordinary words: "Mansfield man", but not "Nice man".
+// The same, except for names that are ordinary words: "Mansfield school", but not "Reading school".
 export const LOCAL_NOUNS = `
-man, woman, men, women, teen, teenager, resident, area, city, town, village, county, district, province, region, state
+men, women, resident, area, city, town, village, county, district, province, region, state
 school, schools, high, middle, elementary, college, university, hospital, fire, shooting, stabbing, crash, flood
 floods, flooding, earthquake, quake, tornado, wildfire, blast, explosion, riot, riots, massacre, station, port, harbour
 harbor, jail, prison, zoo, mall, church, mosque, library, suburb, neighborhood, neighbourhood, officials, community

@@ -31,6 +31,7 @@ Matsu Islands | 马祖 | region | TW | 26.16, 119.94 | 14000 | Matsu, 连江县
 
 # Towns and sites in Taiwan
 Zhubei | 竹北 | city | Hsinchu, TW | 24.84, 121.01 | 215000
+Banqiao | 板桥 | city | New Taipei, TW | 25.01, 121.47 | 550000 | 板桥区
 Zhongli | 中坜 | city | Taoyuan, TW | 24.96, 121.22 | 430000
 Tamsui | 淡水区 | city | New Taipei, TW | 25.17, 121.44 | 195000
 Lukang | 鹿港 | city | Changhua, TW | 24.06, 120.43 | 85000
@@ -61,6 +62,19 @@ Korean Peninsula | 朝鲜半岛 | region | KR | 38, 127.3 | 0 | 韩半岛
 Panmunjom | 板门店 | region | KR | 37.96, 126.68 | 0
 Mount Everest | 珠穆朗玛峰 | region | NP | 27.99, 86.93 | 0 | Everest, 珠峰, 圣母峰
 Ladakh | 拉达克 | region | IN | 34.2, 77.6 | 290000
+Wayanad | 瓦亚纳德 | region | Kerala, IN | 11.7, 76.1 | 820000
+Kutch | 卡奇 | region | Gujarat, IN | 23.5, 69.8 | 2100000 | Kachchh
+Bastar | 巴斯塔 | region | Chhattisgarh, IN | 19.1, 81.9 | 1400000
+Kedarnath | 凯达尔纳特 | city | Uttarakhand, IN | 30.73, 79.07 | 600
+Sundarbans | 孙德尔本斯 | region | BD | 21.95, 89.2 | 0
+Swat Valley | 斯瓦特河谷 | region | PK | 35.2, 72.45 | 2300000
+Muan | 务安 | city | KR | 34.99, 126.48 | 90000
+Koh Samui | 苏梅岛 | region | TH | 9.5, 100 | 68000 | Ko Samui
+Boracay | 长滩岛 | region | PH | 11.97, 121.92 | 38000
+Langkawi | 浮罗交怡 | region | MY | 6.35, 99.8 | 95000 | 兰卡威
+Angkor Wat | 吴哥窟 | region | KH | 13.41, 103.87 | 0
+Jiuzhaigou | 九寨沟 | region | Sichuan, CN | 33.2, 103.9 | 66000
+Three Gorges Dam | 三峡大坝 | region | Hubei, CN | 30.82, 111 | 0
 Pahalgam | 帕哈尔加姆 | city | Jammu and Kashmir, IN | 34.02, 75.33 | 9000
 Waziristan | 瓦济里斯坦 | region | PK | 32.6, 69.9 | 1500000
 Sumatra | 苏门答腊 | region | ID | -0.5, 101.5 | 60000000 | 苏门答腊岛
@@ -92,6 +106,10 @@ Somaliland | 索马里兰 | region | SO | 9.6, 46 | 5700000 | 索马利兰
 Puntland | 邦特兰 | region | SO | 9, 49.5 | 4300000
 Niger Delta | 尼日尔三角洲 | region | NG | 5.2, 6.3 | 30000000
 Zanzibar | 桑给巴尔 | region | TZ | -6.13, 39.32 | 1900000
+Gqeberha | 格贝哈 | city | ZA | -33.96, 25.61 | 970000 | Port Elizabeth, 伊丽莎白港
+Cabo Delgado | 德尔加杜角省 | region | MZ | -12.4, 39.4 | 2300000
+Serengeti | 塞伦盖蒂 | region | TZ | -2.33, 34.83 | 0
+Maasai Mara | 马赛马拉 | region | KE | -1.49, 35.14 | 0 | Masai Mara
 Mount Kilimanjaro | 乞力马扎罗山 | region | TZ | -3.07, 37.35 | 0 | Kilimanjaro
 
 # Europe
@@ -121,6 +139,13 @@ Mount Etna | 埃特纳火山 | region | IT | 37.75, 14.99 | 0 | Etna
 Pompeii | 庞贝 | region | IT | 40.75, 14.49 | 0
 Lesbos | 莱斯沃斯岛 | region | GR | 39.2, 26.3 | 84000 | Lesvos
 Santorini | 圣托里尼 | region | GR | 36.4, 25.44 | 15000
+Rhodes | 罗得岛 | region | GR | 36.2, 27.95 | 125000
+Corfu | 科孚岛 | region | GR | 39.62, 19.82 | 100000
+Evia | 埃维亚岛 | region | GR | 38.55, 23.85 | 190000
+La Palma | 拉帕尔马岛 | region | ES | 28.66, -17.86 | 84000
+El Hierro | 耶罗岛 | region | ES | 27.74, -18.02 | 11000
+Mount Vesuvius | 维苏威火山 | region | IT | 40.82, 14.43 | 0 | Vesuvius
+Scottish Highlands | 苏格兰高地 | region | Scotland, GB | 57.4, -4.8 | 235000
 Auschwitz | 奥斯威辛 | region | PL | 50.03, 19.2 | 0
 Lapland | 拉普兰 | region | FI | 67.7, 26.3 | 176000
 Yorkshire | 约克郡 | region | England, GB | 53.95, -1.3 | 5400000
@@ -203,8 +228,13 @@ Galapagos | 加拉帕戈斯群岛 | region | EC | -0.6, -90.5 | 33000 | 加拉�
 Machu Picchu | 马丘比丘 | region | PE | -13.16, -72.55 | 0
 Easter Island | 复活节岛 | region | CL | -27.12, -109.35 | 8000
 Great Barrier Reef | 大堡礁 | region | AU | -18.3, 147.7 | 0
-Bondi | 邦迪 | city | Sydney, AU | -33.89, 151.27 | 22000 | Bondi Beach, 邦迪海滩, 邦代海滩
+Bondi Beach | 邦迪海滩 | city | Sydney, AU | -33.89, 151.27 | 22000 | Bondi, 邦代海滩
 Uluru | 乌鲁鲁 | region | AU | -25.34, 131.04 | 0
+Gippsland | 吉普斯兰 | region | Victoria, AU | -37.8, 147.3 | 300000
+Pilbara | 皮尔巴拉 | region | Western Australia, AU | -21.6, 119 | 60000
+Hunter Valley | 猎人谷 | region | New South Wales, AU | -32.6, 151.1 | 290000
+Illawarra | 伊拉瓦拉 | region | New South Wales, AU | -34.5, 150.8 | 310000
+Riverina | 里弗赖纳 | region | New South Wales, AU | -35, 146 | 160000
 
 # Seas, and islands that several countries claim
 South China Sea | 南海 | region | - | 13, 114 | 0 | 南中国海, West Philippine Sea

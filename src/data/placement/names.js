@@ -126,11 +126,16 @@ Havana, CU = 哈瓦那
 Cali, CO = Cali
 Cartagena, CO = Cartagena
 Kingston, JM = Kingston
+Georgetown, GY = Georgetown
+San Juan, PR = San Juan
+
+
 Cusco, PE = Cuzco, Cusco, 库斯科
 Nuuk, GL = Nuuk, 努克
 
 # Europe
 Valencia, ES = Valencia, 瓦伦西亚, 巴伦西亚, 华伦西亚
+Andorra la Vella, AD = Andorra la Vella
 Barcelona, ES = 巴塞罗那, 巴塞隆纳, 巴塞隆拿
 Córdoba, ES = Cordoba
 Seville, ES = Seville, 塞维利亚, 塞维亚
@@ -144,6 +149,11 @@ Oxford, GB = Oxford, 牛津
 Newcastle upon Tyne, GB = Newcastle, 纽卡斯尔
 Kingston upon Hull, GB = Hull
 Brighton, GB = Brighton
+Worcester, GB = Worcester
+York, GB = York
+Reading, GB = Reading
+Bath, GB = Bath
+Derby, GB = Derby
 Southend-on-Sea, GB = Southend
 Canterbury, GB = Canterbury
 Salisbury, GB = Salisbury
@@ -270,6 +280,7 @@ Rivers, NG = Rivers State
 Plateau, NG = Plateau State
 Delta, NG = Delta State
 Niger, NG = Niger State
+Tangier, MA = Tangier
 Marrakesh, MA = Marrakech, 马拉喀什
 Timbuktu, ML = Timbuktu
 
@@ -294,6 +305,8 @@ Balochistan, PK = Baluchistan, 俾路支省
 Islamabad, PK = 伊斯兰堡, 伊斯兰马巴德
 Karachi, PK = 卡拉奇, 喀拉蚩
 Dhaka, BD = 达卡
+Malé, MV = Male, 马累
+Mazar-i-Sharif, AF = Mazar-i-Sharif, Mazar-e-Sharif, 马扎里沙里夫
 Colombo, LK = 科伦坡, 可伦坡
 Yangon, MM = Rangoon, 仰光
 Naypyidaw, MM = Naypyidaw, Naypyitaw, 内比都, 奈比多
@@ -333,6 +346,7 @@ Nara, JP = 奈良
 Chiba, JP = 千叶
 Kumamoto, JP = 熊本
 Fukushima, JP = 福岛
+Darwin, AU = Darwin
 Sydney, AU = Sydney, 悉尼, 雪梨
 Canberra, AU = 堪培拉, 坎培拉
 Brisbane, AU = 布里斯班, 布里斯本

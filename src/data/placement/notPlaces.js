@@ -26,6 +26,7 @@ Baltimore Sun, Toronto Star, Chicago Sun-Times, St Louis Post-Dispatch, Pittsbur
 Dallas Morning News, Radio Free Asia, Radio Free Europe, Good Morning America, Hollywood Reporter, Scientific American
 British Medical Journal, New England Journal, Channel News Asia, Sky News Australia, Guardian Australia, Us Weekly, GB News
 Australian Associated Press, Canadian Press, Press Trust of India, Australian Broadcasting Corporation, Texas Monthly
+Irish Independent, Irish Mirror, Irish Sun, Australian Financial Review, Saudi Gazette, Nigerian Tribune, Gulf News
 Al Jazeera English, Santa Ana winds, L.A. Times
 华尔街日报, 南华早报, 德国之声, 美国之音, 自由亚洲电台, 今日俄罗斯, 今日美国, 法国国际广播电台, 中国新闻社, 中新社, 中新网, 中国网, 新京报
 法新社, 美联社, 韩联社, 俄新社, 德新社, 日经新闻, 日经亚洲, 朝日新闻, 朝中社, 日本放送协会, 英国卫报, 英国金融时报, 纽约客, 台视, 中视, 华视
@@ -35,6 +36,7 @@ Bank of America, American Express, American Airlines, American Eagle, Texas Inst
 Boston Dynamics, Boston Consulting, Boston Scientific, Western Union, Canada Goose, Fiji Water, Arizona Iced Tea
 Berkshire Hathaway, Philip Morris, Palo Alto Networks, Norwegian Cruise, Royal Caribbean, Zurich Insurance, Munich Re
 Alaska Airlines, British American Tobacco, Anglo American, Swiss Re, Oxford English, Oxford Dictionary, Cambridge Analytica
+Wells Fargo, Naomi Osaka, Pam Bondi, Jude Bellingham
 Manchester United, Manchester City, Man City, Man United, Man Utd, Newcastle United, Leeds United, Leicester City
 West Ham, Aston Villa, Nottingham Forest, Crystal Palace, Sheffield Wednesday, Paris Saint-Germain, Bayer Leverkusen
 Golden State, Green Bay Packers, Copa America, America's Cup, America's Got Talent, Britain's Got Talent, American Idol
@@ -43,6 +45,7 @@ Warsaw Pact, Rome Statute, Basel III, Bretton Woods, Manhattan Project, Monroe D
 Art Basel, St Patrick's Day, Turkey Day, Bastille Day, Nazi Germany, Vietnam War, Korean War, Vietnam veteran
 皇家马德里, 马德里竞技, 拜仁慕尼黑, 国际米兰, AC米兰, 巴黎圣日耳曼, 巴黎世家, 巴黎欧莱雅, 德州仪器, 德州扑克, 波士顿动力, 美国运通, 美国队长
 宁德时代, 贵州茅台, 阿里巴巴, 阿里云, 长安汽车, 美团, 美的, 美光, 英特尔, 英伟达, 英飞凌, 华为, 华硕, 中兴, 中芯, 华纳
+泸州老窖, 京东, 凯迪拉克, 夸海口, 夸下海口, 出海口, 入海口, 黑山羊
 亚马逊, 东海大学, 南亚科, 伦敦布伦特, 国中, 台湾大哥大
 
 # Food, animals, illnesses and figures of speech
@@ -59,6 +62,7 @@ Stockholm syndrome, Havana syndrome, West Nile, Lyme disease, Lassa fever, Marbu
 Chicken Kiev, Chicken Kyiv, Buffalo wings, Buffalo chicken, Philadelphia cream, Yorkshire pudding, Worcestershire sauce
 Dijon mustard, Moscow mule, Singapore sling, Long Island iced tea, Baked Alaska, plaster of Paris, Dubai chocolate
 nail polish, shoe polish, Trojan horse, Tasmanian devil, Tasmanian tiger, Bengal tiger, Maine Coon, Siberian husky
+Polish your, Polish up, Polish off, Danish pastries, nice man, nice woman, Charlotte Church, Phoenix rising
 Mediterranean diet, Portland cement, Oxford comma, Bristol stool, Glasgow coma, Georgian era, Georgian house
 发展中国家, 中国结, 中国象棋, 朝阳产业, 朝阳行业, 朝阳群众, 大同小异, 世界大同, 天下大同, 洛阳纸贵, 邯郸学步, 稳如泰山, 有眼不识泰山, 庐山真面目
 条条大路通罗马, 罗马数字, 罗马拼音, 罗马不是一天, 滑铁卢, 阿拉伯数字, 香港脚, 德国麻疹, 日本脑炎, 西班牙流感, 荷兰豆, 荷兰猪, 墨西哥卷, 苏丹红
