@@ -116,12 +116,12 @@ export function layOutBubbles(clustersAt, view, { previous = [], controls = [], 
   return spots.map(({ cluster, callout }) => ({ cluster, box: callout?.card ?? DISC, callout }));
 }
 
-/** A `layOutBubbles` that remembers its last result until the zoom step or the set of stories changes. */
+/** A `layOutBubbles` that remembers its last result across pans, until the zoom or the set of stories changes. */
 export function createSteadyLayout() {
   let last = { scene: null, bubbles: [] };
   return (clustersAt, view, options) => {
-    const step = zoomStepOf(view.zoom);
-    const scene = `${step} ${clustersAt(step).map(({ count }) => count)}`;
+    const counts = clustersAt(zoomStepOf(view.zoom)).map(({ count }) => count);
+    const scene = `${view.zoom.toFixed(3)} ${counts}`;
     const previous = scene === last.scene ? last.bubbles : [];
     last = { scene, bubbles: layOutBubbles(clustersAt, view, { ...options, previous }) };
     return last.bubbles;

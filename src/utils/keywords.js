@@ -23,7 +23,7 @@ function accentedFormsOf(letter) {
 
 /** Every way that a feed may write what the reader typed as this character. */
 function formsOf(character) {
-  const plain = withoutAccent(character);
+  const plain = withoutAccent(character).toLowerCase();
   const lookalikes = LOOKALIKES.find((group) => group.includes(character));
   if (lookalikes) return lookalikes;
   if (plain > '~') return scriptVariants(character);
@@ -38,7 +38,7 @@ function characterPattern(character) {
 }
 
 const tidy = (text) => text.normalize('NFKC').replace(/\s+/g, ' ').trim();
-const charactersOf = (text) => [...tidy(text).toLowerCase()];
+const charactersOf = (text) => [...tidy(text)];
 
 function wholeWordPattern(keyword) {
   const characters = charactersOf(keyword);
