@@ -6,6 +6,8 @@ import { packagePath, readRows } from './sources.js';
 
 const SUFFIX =
   /(?:(?:壮族|回族|维吾尔)?自治区|特别行政区|特别自治[市道]|特别市|广域市|直辖市|边疆区|共和国|特区|大区|[市县省州府都郡邦区镇])$/;
+// "Southern Province" and "big city" are names somewhere, but seldom in a story.
+const GENERIC_NAME = /^[东南西北中]{1,2}[部方央](?!邦)|^.城市$/;
 const HAN_COUNTRIES = new Set(['CN', 'TW', 'HK', 'MO', 'JP', 'KR']);
 const PLACE_TAG = 'ns';
 const PERSON_OR_IDIOM_TAG = /^(nr|nrt|nrfg|i|l)$/;
@@ -53,6 +55,7 @@ function trustOf(key, place, word, isPersonName) {
   const isOtherWord = word && !isPlaceWord && word.count >= 10;
   // The few of these that are also everyday words are listed in src/data/placement/doubtfulNames.js.
   if (isOfficial(place, key)) return TRUST.sure;
+  if (GENERIC_NAME.test(key) && !place.countyNames?.includes(key)) return TRUST.qualified;
   if (key.length > 2 && /[市县省州府郡邦]$/.test(key)) return prominence >= 4.4 ? TRUST.plain : TRUST.cued;
   if (HAN_COUNTRIES.has(place.country)) {
     if (isOtherWord && word.count >= EVERYDAY_WORD_COUNT && !/^n[rz]/.test(word.tag) && prominence < 7)

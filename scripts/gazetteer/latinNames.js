@@ -37,7 +37,7 @@ function trustOfWord(key, place, prominence, { words, rareWords, givenNames, sur
       : TRUST.cued;
   }
   if (share < 0.2) {
-    const isTakenByOthers = usage.rank(key) < FREQUENT_RANK || share < 0.03;
+    const isTakenByOthers = usage.rank(key) < FREQUENT_RANK || (share < 0.03 && isPerson);
     return prominence >= (isTakenByOthers ? PROMINENCE.large : PROMINENCE.town) ? TRUST.cued : TRUST.qualified;
   }
   if (prominence >= PROMINENCE.major && share >= 0.3) return TRUST.sure;

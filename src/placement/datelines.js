@@ -1,6 +1,8 @@
 // Credits are not the story. A dateline says where the reporter sat, so it counts only when nothing else does, and
 // the outlet that an aggregator appends to a title does not count at all.
+import { OUTLET_WORDS } from '../data/placement/englishContext.js';
 import { toSimplified } from '../utils/hanScript.js';
+import { listOf } from './lists.js';
 
 const REACH = 160;
 const PLACE = String.raw`[^\s,(:;–—-]+(?:[ /-][^\s,(:;–—-]+){0,3}`;
@@ -15,8 +17,9 @@ const LATER_DATELINE = new RegExp(
 const ENDS_DATELINE = /[–—:]|- |--/;
 const HAN_DATELINE_ENDS = /日(?:综合外电报导|综合报导|专电|电)(?![\u3400-\u9fff])|(?:讯|电|报导|报道)[）)】〕\]]|——/g;
 const HAN_DATELINE_BODY = /[\u3400-\u9fff/／、\d]{2,28}$/;
-const OUTLET_CREDIT =
-  / [-–—|] [^-–—|]{0,24}\b(?:News|NBC|CBS|ABC|FOX|Fox|TV|Radio|Online|Live|Daily|Post|com)\b[^-–—|]{0,24}$/;
+const OUTLET_CREDIT = new RegExp(
+  String.raw` [-–—|] [^-–—|]{0,24}\b(?:${listOf(OUTLET_WORDS).join('|')})\b[^-–—|]{0,24}$`,
+);
 
 function latinDatelines(opening) {
   if (!ENDS_DATELINE.test(opening)) return [];

@@ -26,6 +26,7 @@ const forms = lazy(() => {
     leaders: new Set(listOf(FORMS.LEADERS)),
     distinctive: new Set(listOf(FORMS.DISTINCTIVE)),
     everyday: new Set(listOf(FORMS.EVERYDAY)),
+    shortVerbs: new Set(listOf(FORMS.SHORT_VERBS)),
     notRuns: new Set(listOf(FORMS.NOT_RUNS)),
   };
 });
@@ -51,7 +52,9 @@ function isPlaceByItself(text, at) {
   if (everyday.has(char)) return false;
   if (leaders.has(text[at - 1]) && cutAround(text, at - 1, at + 1, WEIGHT.withLeader)) return true;
   if (!distinctive.has(char) || !startsClause || !isHanAt(text, at + 1)) return false;
-  return cutAround(text, at, at + 1, WEIGHT.alone) !== null;
+  // With a stray character after it, it is more likely a surname or half of a rare word.
+  const cut = cutAround(text, at, at + 1, WEIGHT.alone);
+  return cut !== null && (!cut.isLoneAfter || forms().shortVerbs.has(text[at + 1]));
 }
 
 /** The spans within one unbroken row of such characters that stand for places. */

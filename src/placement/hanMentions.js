@@ -14,6 +14,8 @@ const DROP = -1;
 const NATIVE_NAMES = new Set(['CN', 'TW', 'HK', 'MO', 'JP', 'KR', 'KP']);
 const NAME_DOT = /[·•‧・．]/;
 const WEIGHT_BY_TRUST = [5, 7, 10, 13];
+const KNOWN = 6.3;
+const WELL_KNOWN = 7.6;
 const LONGEST_CUE = 4;
 const STREET = /^[东西南北中]?[一二三四五]?(?:路(?![线透段面上过况易人])|大道|大街|街(?![头道区坊]))/;
 
@@ -40,42 +42,47 @@ function isInWorkTitle(text, at) {
 
 function isPartOfPersonName(text, { entry, start, end, cut }) {
   const { transliteration, surnames } = context();
-  const [likeliest] = entry.places();
-  if (NATIVE_NAMES.has(likeliest.country)) {
-    return end - start === 2 && likeliest.kind !== 'country' && cut.isLoneBefore && surnames.has(text[start - 1]);
+  const { country, kind, prominence } = entry.places()[0];
+  const isLong = end - start > 2;
+  const runsOn = cut.isLoneAfter && transliteration.has(text[end]);
+  if (NATIVE_NAMES.has(country)) {
+    if (isLong || kind === 'country') return false;
+    return (cut.isLoneBefore && surnames.has(text[start - 1])) || (runsOn && prominence < WELL_KNOWN);
   }
-  const isDistinct =
-    entry.trust === TRUST.sure && (end - start > 3 || (likeliest.kind === 'country' && end - start > 2));
-  if (likeliest.kind === 'country' && (isDistinct || text[end - 1] === '国')) return false;
+  if (kind === 'country' && (isLong || text[end - 1] === '国')) return false;
   if (NAME_DOT.test(text[start - 1] ?? '') || NAME_DOT.test(text[end] ?? '')) return true;
-  if (isDistinct) return false;
-  return (
-    (cut.isLoneBefore && transliteration.has(text[start - 1])) || (cut.isLoneAfter && transliteration.has(text[end]))
-  );
+  if (entry.trust === TRUST.sure && end - start > 3) return false;
+  return runsOn || (cut.isLoneBefore && transliteration.has(text[start - 1]));
+}
+
+function needsOfDoubtfulName(text, { entry, start, end }) {
+  const { cueAfter, cueBefore } = context();
+  const { country, prominence } = entry.places()[0];
+  const length = end - start;
+  const isCued =
+    cueAfter.test(text.slice(end, end + LONGEST_CUE)) ||
+    cueBefore.test(text.slice(Math.max(0, start - LONGEST_CUE), start));
+  if (entry.trust === TRUST.qualified) {
+    if (isCued) return length > 2 && !NATIVE_NAMES.has(country) ? NEEDS.country : NEEDS.region;
+    return length > 2 ? NEEDS.region : NEEDS.qualifier;
+  }
+  const isKnown = entry.isListed || prominence >= KNOWN;
+  if (isCued) return length > 2 || isKnown ? NEEDS.nothing : NEEDS.country;
+  // Naming China says little about whether 大同 is the city, but naming Japan does about 秋田.
+  return isKnown && country !== 'CN' ? NEEDS.country : NEEDS.region;
 }
 
 function needsOf(text, match) {
   const { entry, start, end } = match;
   if (entry.role === ROLE.notPlace || entry.places().length === 0) return DROP;
   if (entry.role === ROLE.hint) return NEEDS.nothing;
-  const { borrowing, cueAfter, cueBefore } = context();
   const after = text.slice(end, end + 2 * LONGEST_CUE);
-  if (isInWorkTitle(text, start) || borrowing.test(after)) return DROP;
+  if (isInWorkTitle(text, start) || context().borrowing.test(after)) return DROP;
   if (entry.role !== ROLE.name) return entry.role === ROLE.sharedAlias ? NEEDS.country : NEEDS.nothing;
-  const isNative = NATIVE_NAMES.has(entry.places()[0].country);
-  if ((isNative && entry.places()[0].kind !== 'country' && STREET.test(after)) || isPartOfPersonName(text, match))
-    return DROP;
-  if (entry.trust >= TRUST.plain) return NEEDS.nothing;
-
-  const isCued = cueAfter.test(after) || cueBefore.test(text.slice(Math.max(0, start - LONGEST_CUE), start));
-  if (entry.trust === TRUST.cued) {
-    if (isCued && (end - start > 2 || entry.isListed || entry.places()[0].prominence >= 6)) return NEEDS.nothing;
-    return isNative && !isCued && !(entry.isListed || entry.places()[0].country === 'JP')
-      ? NEEDS.region
-      : NEEDS.country;
-  }
-  if (isNative) return isCued || end - start > 2 ? NEEDS.region : NEEDS.qualifier;
-  return isCued || end - start > 3 ? NEEDS.country : NEEDS.qualifier;
+  const { country, kind } = entry.places()[0];
+  if (NATIVE_NAMES.has(country) && kind !== 'country' && STREET.test(after)) return DROP;
+  if (isPartOfPersonName(text, match)) return DROP;
+  return entry.trust >= TRUST.plain ? NEEDS.nothing : needsOfDoubtfulName(text, match);
 }
 
 /** Chinese has no separate demonyms: 中国公民 is "Chinese citizen". The 北京 of 北京警告 is a government. */
@@ -128,5 +135,9 @@ export function findHanMentions(source) {
     unmatched += text.slice(unmatched.length, at) + ' '.repeat(match.end - at);
     at = match.end - 1;
   }
-  return [...mentions, ...findHanAbbreviations(text, unmatched + text.slice(unmatched.length))];
+  const isInName = ({ start, end }) =>
+    NAME_DOT.test(text[start - 1] ?? '') ||
+    (context().transliteration.has(text[end]) && cutAround(text, end, end + 1, 0) !== null);
+  const abbreviations = findHanAbbreviations(text, unmatched + text.slice(unmatched.length));
+  return [...mentions, ...abbreviations.filter((short) => !isInName(short) && !isInWorkTitle(text, short.start))];
 }

@@ -1,7 +1,7 @@
 // Judges each Latin-script match by the words around it: a place, perhaps a place, or something else.
 import * as CONTEXT from '../data/placement/englishContext.js';
 import { findLatinNames } from './latinNames.js';
-import { readLatinText, startsSentence, usesOf } from './latinText.js';
+import { detectLanguage, readLatinText, startsSentence, usesOf } from './latinText.js';
 import { keySetOf } from './lists.js';
 import { lazy } from './memoize.js';
 import { createMention, NEEDS } from './mention.js';
@@ -12,6 +12,7 @@ import { TRUST } from './trust.js';
 const DROP = -1;
 const NO_WORD = { text: '', key: '', isCapitalised: false, isLower: false, isAllCaps: false };
 const ACCENTED = /[^\x00-\x7f]/;
+const CITY_POPULATION = 15000;
 const WELL_KNOWN = 7.6;
 const STATE_ABBREVIATION = /^(?:(?:[A-Z][a-z]*\.){1,2}|[A-Z]{2}\b)/;
 
@@ -63,7 +64,8 @@ function isPerson(around) {
   const { text, entry, last, after, precedesPlace } = around;
   const uses = usesOf(entry.key);
   const isFirstNameOften = lists().ALSO_FIRST_NAMES.has(entry.key);
-  const canBePerson = entry.trust < TRUST.sure || uses.surname || isFirstNameOften;
+  const isLittleKnown = !entry.isListed && entry.places()[0].prominence < WELL_KNOWN;
+  const canBePerson = entry.trust < TRUST.sure || isLittleKnown || uses.surname || isFirstNameOften;
   if (canBePerson && (followsTitle(around) || followsGivenName(around))) return true;
   if (!(uses.given || isFirstNameOften) || precedesPlace || !isProperName(text, after, last + 1)) return false;
   if (lists().PLACE_NOUNS.has(after.key) || lists().LOCAL_NOUNS.has(after.key)) return false;
@@ -144,18 +146,22 @@ function needsOfName(around) {
 
   const capitalTells = text.caseTells && (first < last || !startsSentence(text, first));
   if (isWord && !capitalTells) {
-    const isCued = entry.trust === TRUST.plain ? hasCue(around, false) : lists().PLACE_NOUNS.has(after.key);
+    const hasPlaceNoun = lists().PLACE_NOUNS.has(after.key) || (entry.isListed && lists().LOCAL_NOUNS.has(after.key));
+    const isCued = entry.trust === TRUST.plain ? hasCue(around, false) : hasPlaceNoun;
     return isCued && entry.trust >= TRUST.cued
       ? NEEDS.nothing
-      : isCued || first < last
+      : isCued || first < last || entry.isListed
         ? NEEDS.region
         : NEEDS.qualifier;
   }
   const isSpeltAsPlace = entry.isListed && ACCENTED.test(text.words[first].text);
   if (entry.trust === TRUST.plain || isSpeltAsPlace || isNamedAsSettlement(around)) return NEEDS.nothing;
   const isCued = hasCue(around, isWord && first === last);
+  const isStruck = lists().DISASTERS.has(around.twoBefore.key) && lists().STRIKING_VERBS.has(around.before.key);
+  if (isStruck && !isPossessive && !isWord && !entry.written && likeliest.population >= CITY_POPULATION)
+    return NEEDS.nothing;
   if (entry.trust === TRUST.qualified) return isCued ? NEEDS.region : NEEDS.qualifier;
-  if (isCued || (isWord && first < last && likeliest.population >= 15000)) return NEEDS.nothing;
+  if (isCued || (isWord && first < last && likeliest.population >= CITY_POPULATION)) return NEEDS.nothing;
   const uses = usesOf(entry.key);
   return !entry.isListed && (isWord || uses.given || uses.surname) ? NEEDS.region : NEEDS.country;
 }
@@ -237,6 +243,7 @@ function toMention(around, needs) {
 export function findLatinMentions(source) {
   const text = readLatinText(source);
   const matches = findLatinNames(text);
+  detectLanguage(text, matches);
   const mentions = [];
   for (let at = 1; at < text.words.length; at++) {
     const state = text.gaps[at] === ', ' && stateAt(text, source, at);

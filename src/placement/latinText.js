@@ -9,7 +9,6 @@ import { searchTable } from './sortedTable.js';
 
 const SEPARATED_WORDS = new RegExp(`(${LATIN_WORD.source})`);
 const SENTENCE_BREAK = /[.!?:;|—–“‘"(]|\s['-]/;
-const ENGLISH_SHARE = 0.4;
 const TITLE_CASE_SHARE = 0.8;
 
 const languageVotes = lazy(
@@ -56,7 +55,6 @@ export function readLatinText(text) {
   let lower = 0;
   let capitalised = 0;
   let allCaps = 0;
-  let votes = 0;
   let hasCapital = false;
   for (let at = 1; at < pieces.length; at += 2) {
     const word = describe(pieces[at]);
@@ -64,7 +62,6 @@ export function readLatinText(text) {
     starts.push(offset);
     gaps.push(pieces[at + 1]);
     offset += pieces[at].length + pieces[at + 1].length;
-    votes += word.vote;
     if (word.isCapitalised) hasCapital = true;
     if (word.text.length < 4) continue;
     if (word.isLower) lower++;
@@ -81,14 +78,8 @@ export function readLatinText(text) {
     isAllCaps,
     hasCapital,
     caseTells: hasCapital && !isTitleCase,
-    isEnglish: votes >= 0 || isMostlyEnglish(words),
+    isEnglish: true,
   };
-}
-
-// The "de" of Santiago de Cuba does not make a headline Spanish.
-function isMostlyEnglish(words) {
-  const long = words.filter((word) => word.text.length > 3);
-  return long.filter((word) => usesOf(word.key).word).length >= ENGLISH_SHARE * long.length;
 }
 
 // Title Case leaves only words such as "with" and "from" in lower case.
@@ -96,3 +87,16 @@ const hasLowerOrdinaryWord = (words, lower) =>
   lower > 0 && words.some((word) => word.isLower && word.text.length > 4 && word.vote === 0);
 
 export const startsSentence = ({ gaps }, at) => at === 0 || SENTENCE_BREAK.test(gaps[at]);
+
+/** Sets `isEnglish`. Words inside `matches` have no vote: the "de" of Santiago de Cuba does not make a text Spanish. */
+export function detectLanguage(text, matches) {
+  let votes = 0;
+  for (const word of text.words) votes += word.vote;
+  if (votes >= 0) return;
+  for (const { first, last } of matches) {
+    for (let at = first; at <= last; at++) votes -= text.words[at].vote;
+  }
+  // One stray marker, as in "de facto" or "en route", is not enough against English words.
+  const long = text.words.filter((word) => word.text.length > 3);
+  text.isEnglish = votes >= 0 || 2 * long.filter((word) => usesOf(word.key).word).length > long.length;
+}

@@ -1,2 +1,2 @@
 // Changes with the gazetteer and its rules. Update it with `node scripts/gazetteer/version.js`.
-export const PLACEMENT_VERSION = '49196fea6a78';
+export const PLACEMENT_VERSION = '20689a80f9da';

@@ -3,7 +3,7 @@
 // After a name, these make it an outlet, a time zone, a language, a dish or a pact.
 export const NAME_ENDINGS = `
 时间, 时报, 日报, 晚报, 早报, 邮报, 晨报, 商报, 快报, 周刊, 周报, 新闻网, 新闻社, 之音, 之声, 卫视, 经济新闻, 先驱报, 论坛报, 青年报
-有线电视, 广播公司, 杂志, 公约, 协定, 协议书, 议定书, 综合征, 症候群, 烤鸭, 拉面, 炒饭, 啤酒, 料理, 牛肉面, 小吃, 犬, 语(?![音言气])
+有线电视, 广播公司, 杂志, 公约, 协定, 协议书, 议定书, 综合征, 症候群, 烤鸭, 拉面, 炒饭, 料理, 牛肉面, 犬, 语(?![音言气])
 `;
 
 // Before or after a doubtful name, these make it a place.
@@ -17,7 +17,7 @@ export const CUES_AFTER = `
 
 // Characters used mostly to spell foreign names. One left over beside a match shows that the name is longer.
 export const TRANSLITERATION_CHARACTERS = `
-斯尔克尼拉夫娃诺科姆洛莉娜妮丝蒂迪塔卡莫兹茨维奥罗鲁雷莱里瓦耶埃艾伦逊森顿曼弗佛基奇希什齐纳萨赫普托穆贝佩波伯恩娅琳蕾达莎丽玛
+斯尔克尼拉夫娃诺科姆洛莉娜妮丝蒂迪塔卡莫兹茨维奥罗鲁雷莱里瓦耶埃艾伦逊森顿曼弗佛基奇希什齐纳萨赫普托穆贝佩波伯恩娅琳蕾达莎丽玛内
 `;
 
 // Surnames that are seldom words, so that 王宁波 is a person.
@@ -26,6 +26,7 @@ export const SURNAMES = `王李刘陈杨赵吴徐孙朱胡郭罗郑梁宋唐韩�
 // After a country, these make it a nationality, which counts as an alias does: 中国公民, 美国制.
 export const NATIONALITY_NOUNS = `
 籍, 制(?![裁造定衡度止]), 制造(?!业), 裔, 公民, 游客, 旅客, 留学生, 移工, 劳工, 侨民, 男子, 女子, 选手, 球员, 记者, 人质, 间谍, 骇客, 黑客, 粉丝
+人(?![民大口权工员士才]), 学生, 难民, 移民, 士兵, 部队, 特使, 代表, 网友, 队(?!伍), 势力, 影响力, 关税, 晶片, 芯片, 技术, AI, 车, 汽车, 电动车
 商品, 产品, 货物, 企业, 公司, 品牌, 资金, 大使, 使馆, 领馆, 驻, 军舰, 海警, 军机, 战机, 船, 渔船, 油轮, 飞弹, 导弹, 无人机, 支持, 官媒, 媒体
 `;
 

@@ -23,6 +23,8 @@ Antioch, Elgin, Livingston, Ponce, Trujillo, Marlborough, Humboldt, Versailles, 
 Matsuyama, Pushkin, Westfield, Coachella, Bergen, Nelson, Carson, Meridian
 Bellingham, Kawasaki, Hitachi, Marburg
 川崎, 山口, 石川, 宫崎, 维多利亚, 亚历山大, 夏洛特, 杰克逊, 永康
+Elon, Prince George, Prince Albert, Prince Rupert, Webb, Drexel, Yamato
+Queens, Boulder
 `;
 
 // These count only beside the region or country that holds them.
@@ -54,6 +56,7 @@ Queens = drag, king
 Mecca = shopper, foodie, bingo
 Bondi = attorney general, Justice Department, Trump, Epstein, DOJ
 Osaka = tennis, Grand Slam, Wimbledon, US Open, Australian Open, French Open
+Flint = tool, stone, axe, arrowhead
 `;
 
 // name = words that make it the country, where news otherwise means a region of that name.

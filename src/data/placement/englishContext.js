@@ -27,7 +27,7 @@ Cleveland, Denver, Houston, Washington, Darwin, Salvador, Milan, Geneva, Siena, 
 export const NAME_ENDINGS = `
 Street, Avenue, Ave, Boulevard, Blvd, Rd, Parkway, Turnpike
 Times, Herald, Tribune, Gazette, Journal, Chronicle, Telegraph, Inquirer, Enquirer, Courier, Examiner, Sentinel
-Picayune, Bee, Magazine, Gazeta, Zeitung, Shimbun
+Picayune, Bulletin, Gleaner, Bee, Magazine, Gazeta, Zeitung, Shimbun
 FC, Wanderers, Rovers, Albion, Hotspur, Argyle, Lakers, Celtics, Knicks, Yankees, Mets, Dodgers, Astros, Sox, 49ers
 76ers, Steelers, Packers, Seahawks, Bengals, Buccaneers, Canucks, Canadiens, Oilers, Bruins, Blackhawks, Mavericks
 Clippers, Raptors, Timberwolves, Cavaliers, Pistons, Pacers, Phillies, Orioles, Padres, Marlins, Broncos, Cowboys
@@ -69,7 +69,7 @@ reaches, visits, evacuates, nears, pounds, grips, swamp, swamps, jolts, rattles,
 export const DISASTERS = `
 flood, floods, flooding, storm, storms, tornado, tornadoes, hurricane, cyclone, typhoon, quake, earthquake, tremor, fire
 fires, wildfire, wildfires, bushfire, blaze, snow, snowstorm, blizzard, rain, rains, heatwave, drought, landslide, hail
-blast, explosion, missile, missiles, drone, drones, rockets, airstrike, airstrikes, shelling, outage, blackout, smog
+strike, strikes, blast, explosion, missile, missiles, drone, drones, rockets, airstrike, airstrikes, shelling, outage, blackout, smog
 `;
 
 export const DIRECTIONS = `
@@ -173,3 +173,10 @@ em, da, dos, nas, com, uma, um, nao, ao, os, e, na, foi, le, les, des, du, et, e
 
 // The only aliases that count in another language.
 export const INTERNATIONAL_ALIASES = `US, USA, UK, EU`;
+
+// After a dash at the end of a title, these mark an outlet's name. Case counts here.
+export const OUTLET_WORDS = `
+News, NBC, CBS, ABC, FOX, Fox, CNN, BBC, CNBC, TV, Radio, Online, Daily, Post, Times, Herald, Standard, Star, Sun, Mail
+Observer, Guardian, Today, Express, Journal, Tribune, Mirror, Insider, Review, Press, Globe, Wire, Magazine, Monitor
+Independent, Finance, Yahoo, Reuters, Forbes, Vogue, com
+`;

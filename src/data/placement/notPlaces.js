@@ -42,10 +42,10 @@ West Ham, Aston Villa, Nottingham Forest, Crystal Palace, Sheffield Wednesday, P
 Golden State, Green Bay Packers, Copa America, America's Cup, America's Got Talent, Britain's Got Talent, American Idol
 Paris Agreement, Paris climate, Paris accord, Kyoto Protocol, Geneva Convention, Geneva Conventions, Oslo Accords
 Warsaw Pact, Rome Statute, Basel III, Bretton Woods, Manhattan Project, Monroe Doctrine, Dublin Regulation
-Art Basel, St Patrick's Day, Turkey Day, Bastille Day, Nazi Germany, Vietnam War, Korean War, Vietnam veteran
+Elon Musk, Art Basel, St Patrick's Day, Turkey Day, Bastille Day, Nazi Germany, Vietnam War, Korean War, Vietnam veteran
 皇家马德里, 马德里竞技, 拜仁慕尼黑, 国际米兰, AC米兰, 巴黎圣日耳曼, 巴黎世家, 巴黎欧莱雅, 德州仪器, 德州扑克, 波士顿动力, 美国运通, 美国队长
 宁德时代, 贵州茅台, 阿里巴巴, 阿里云, 长安汽车, 美团, 美的, 美光, 英特尔, 英伟达, 英飞凌, 华为, 华硕, 中兴, 中芯, 华纳
-泸州老窖, 京东, 凯迪拉克, 夸海口, 夸下海口, 出海口, 入海口, 黑山羊
+泸州老窖, 青岛啤酒, 哈尔滨啤酒, 沙县小吃, 京东, 凯迪拉克, 夸海口, 夸下海口, 出海口, 入海口, 黑山羊
 亚马逊, 东海大学, 南亚科, 伦敦布伦特, 国中, 台湾大哥大
 
 # Food, animals, illnesses and figures of speech
@@ -61,6 +61,16 @@ bone china, fine china, china shop, Panama hat, Panama Papers, Bermuda shorts, B
 Stockholm syndrome, Havana syndrome, West Nile, Lyme disease, Lassa fever, Marburg virus, Marburg disease, Rift Valley fever
 Chicken Kiev, Chicken Kyiv, Buffalo wings, Buffalo chicken, Philadelphia cream, Yorkshire pudding, Worcestershire sauce
 Dijon mustard, Moscow mule, Singapore sling, Long Island iced tea, Baked Alaska, plaster of Paris, Dubai chocolate
+Jerusalem artichoke, Jerusalem artichokes, Cayenne pepper, Lima bean, Manila folder, Manila folders, Manila envelope
+Moroccan oil, Indian ink, India ink, India pale ale, Seville oranges, Parma ham, Bologna sandwich, Boston cream, Boston lettuce
+London broil, Denver omelette, California roll, New York cheesecake, New York strip, Chicago-style, Philly cheesesteak
+Nashville hot, Kobe beef, Sichuan pepper, Sichuan peppercorn, Madras curry, Bombay mix, Vienna sausage, Damascus steel
+Venice Commission,  Afghan hound,  Maltese dog,  Irish stew, Irish goodbye, Welsh rarebit
+French braid, French windows, French tuck, French bread, French dip, Spanish omelette, Spanish moss, Italian ice, Swiss ball
+Chinese cabbage, Chinese medicine, Chinese lantern, Japanese maple, Japanese beetle, Egyptian cotton, Turkish coffee
+Dutch courage, Dutch auction, Dutch baby, Russian blue, English rose, Norway spruce,  Bulgarian split
+Romanian deadlift, Romanian deadlifts, Russian twist, Russian twists, Swedish massage, Thai massage, Cuban sandwich
+Helsinki syndrome, Paris syndrome, Jerusalem syndrome, Munich moment, road to Damascus, Rome wasn't built, Norwalk virus
 nail polish, shoe polish, Trojan horse, Tasmanian devil, Tasmanian tiger, Bengal tiger, Maine Coon, Siberian husky
 Polish your, Polish up, Polish off, Danish pastries, nice man, nice woman, Charlotte Church, Phoenix rising
 Mediterranean diet, Portland cement, Oxford comma, Bristol stool, Glasgow coma, Georgian era, Georgian house
@@ -71,4 +81,5 @@ Mediterranean diet, Portland cement, Oxford comma, Bristol stool, Glasgow coma, 
 哈萨克族, 塔吉克族, 朝鲜蓟, 巴西莓, 巴西龟, 海南鸡饭, 上海合作组织, 哥伦比亚大学, 西尼罗, 英文, 英语, 日文, 日语, 韩文, 韩语, 德文, 德语, 法文, 法语
 俄语, 俄文, 泰语, 美元, 美金, 英镑, 港元, 港币, 韩元, 澳元, 加元, 泰铢, 美式, 英式, 日式, 法式, 美食, 美照, 美景, 美女, 美妆, 美学, 美容, 美感
 韩国瑜, 台积电, 台风, 乌龙, 德比, 日前, 日间, 日均, 日增, 日薪, 港口, 港区, 英雄, 泰勒, 平台, 舞台, 电台, 电视台, 柜台, 站台, 登台, 上台, 下台, 出台
+全日, 陆军, 陆空, 陆续, 施加, 伊波拉, 中核, 大西洋, 太平洋, 北极, 滨海, 林肯号, 杜勒斯
 `;
