@@ -33,7 +33,7 @@ function chooseMention(fields) {
 }
 
 /** Places one headline. `evidence` is the words that did it, as the source wrote them. */
-export function placeHeadline({ title, summary }) {
+export function placeHeadline({ title, summary } = {}) {
   const fields = {
     title: withoutOutletCredit(opening(title, LONGEST_TITLE)),
     summary: opening(summary, LONGEST_SUMMARY),

@@ -25,3 +25,5 @@ export const latinKey = (name) =>
   ONE_PLAIN_WORD.test(name) ? foldWord(name) : (name.match(LATIN_WORD) ?? []).map(foldWord).join(WORD_JOINER);
 
 export const nameKey = (name) => (hasHan(name) ? toSimplified(name) : latinKey(name));
+
+export const isCountyKey = (key) => key.endsWith('-county');

@@ -1,7 +1,7 @@
 // Looks a key up in the overlay and the generated tables together.
 import { HAN_NAME_PAGES, HAN_NAME_STARTS } from '../data/generated/hanNames.js';
 import { LATIN_NAME_PAGES } from '../data/generated/latinNames.js';
-import { growingTrie } from './hanTrie.js';
+import { growingTrie } from './growingTrie.js';
 import { WORD_JOINER } from './keys.js';
 import { lazy, memoize } from './memoize.js';
 import { hanOverlay, latinOverlay, ROLE } from './overlay.js';

@@ -9,6 +9,8 @@ export const NEEDS = {
   qualifier: 3,
   /** It is a person here, so the same name is one everywhere in the story. */
   isPerson: 4,
+  /** It is not a place here. */
+  never: 5,
 };
 
 /** A stretch of one field that may stand for one of `places`, the likeliest first. */

@@ -1,12 +1,14 @@
-// Stage one and two for a field: find the names in either script, and drop those that are not places.
+// For one field: finds the names in either script, and drops those that are not places.
 import { hasHan } from '../utils/hanScript.js';
 import { findDatelines } from './datelines.js';
-import { findHanMentions } from './hanMentions.js';
-import { findLatinMentions } from './latinMentions.js';
+import { findHanMentions } from './han/mentions.js';
+import { findLatinMentions } from './latin/mentions.js';
 import { NEEDS } from './mention.js';
 import { ROLE } from './overlay.js';
 import { TRUST } from './trust.js';
 
+// Each mention is weighed against every other, so a table of results must not bring hundreds.
+const MOST_MENTIONS = 24;
 const LATIN_NAME = /[A-Z][a-z]{3}/;
 
 function markDatelines(mentions, text, isHan) {
@@ -34,5 +36,5 @@ export function findMentions(text, field) {
   }
   for (const mention of mentions) mention.field = field;
   if (field === 'summary' && mentions.length > 0) markDatelines(mentions, text, isHan);
-  return mentions.sort((a, b) => a.start - b.start);
+  return mentions.sort((a, b) => a.start - b.start).slice(0, MOST_MENTIONS);
 }

@@ -1,4 +1,4 @@
-// Stage four: the confidence ladder. A city in the title is high, a country or region there is medium, and anything
+// The confidence ladder. A city in the title is high, a country or region there is medium, and anything
 // in the summary is low. Within a step the larger population wins.
 import { ROLE } from './overlay.js';
 import { holds } from './places.js';

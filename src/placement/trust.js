@@ -9,3 +9,6 @@ export const TRUST = {
   /** Unless it is plainly part of a person's name, a street or an outlet: "Paris". */
   sure: 3,
 };
+
+/** The prominence from which a place is known around the world. scripts/gazetteer/places.js defines the scale. */
+export const WELL_KNOWN = 7.6;

@@ -13,7 +13,7 @@ export const CUED_NAMES = `
 Nice, Reading, Mobile, Split, Bath, Derby, Darwin, Hamilton, Lincoln, Jackson, Madison, Columbia, Victoria, Male
 Santos, Regina, Aurora, Salem, Eugene, Chelsea, Windsor, Stanford, Princeton, Hollywood, Bologna, Como, Tours
 Jersey, Reunion, Amazonas, Kent, Devon, Savannah, Augusta, Mesa, Leon, Natal, Troy, Tyre, Acre, Hue, Hull, Medina, York
-Patagonia, Providence, Sussex, Santa Cruz, Santa Maria,  Lafayette, Montgomery, Ferguson
+Patagonia, Providence, Sussex, Santa Cruz, Santa Maria, Lafayette, Montgomery, Ferguson
 Formosa, Magdalena, Babylon, Guerrero, Hidalgo, Tabasco, Concordia, Arcadia, Milton, Midland, Waterloo, Laguna, Kota, Avalon
 Lakeside, Pontiac, Seneca, Bohemia, Olympia, Santander, Sparta, Bismarck, Helena, Marquette, Ventura, Woodstock, Carthage
 Antioch, Elgin, Livingston, Ponce, Trujillo, Marlborough, Humboldt, Versailles, Bolivar, Leningrad, Canton, Portage, Huron

@@ -30,6 +30,7 @@ Irish Independent, Irish Mirror, Irish Sun, Australian Financial Review, Saudi G
 Al Jazeera English, Santa Ana winds, L.A. Times
 华尔街日报, 南华早报, 德国之声, 美国之音, 自由亚洲电台, 今日俄罗斯, 今日美国, 法国国际广播电台, 中国新闻社, 中新社, 中新网, 中国网, 新京报
 法新社, 美联社, 韩联社, 俄新社, 德新社, 日经新闻, 日经亚洲, 朝日新闻, 朝中社, 日本放送协会, 英国卫报, 英国金融时报, 纽约客, 台视, 中视, 华视
+视觉中国, 中国新闻图片网, 中国经济网, 中国证券报, 中国基金报, 中国青年网, 中国网络电视台, 香港01, 香港电台, 台湾英文新闻
 
 # Companies, teams and events
 Bank of America, American Express, American Airlines, American Eagle, Texas Instruments, Kentucky Fried Chicken
@@ -65,10 +66,10 @@ Jerusalem artichoke, Jerusalem artichokes, Cayenne pepper, Lima bean, Manila fol
 Moroccan oil, Indian ink, India ink, India pale ale, Seville oranges, Parma ham, Bologna sandwich, Boston cream, Boston lettuce
 London broil, Denver omelette, California roll, New York cheesecake, New York strip, Chicago-style, Philly cheesesteak
 Nashville hot, Kobe beef, Sichuan pepper, Sichuan peppercorn, Madras curry, Bombay mix, Vienna sausage, Damascus steel
-Venice Commission,  Afghan hound,  Maltese dog,  Irish stew, Irish goodbye, Welsh rarebit
+Venice Commission, Afghan hound, Maltese dog, Irish stew, Irish goodbye, Welsh rarebit
 French braid, French windows, French tuck, French bread, French dip, Spanish omelette, Spanish moss, Italian ice, Swiss ball
 Chinese cabbage, Chinese medicine, Chinese lantern, Japanese maple, Japanese beetle, Egyptian cotton, Turkish coffee
-Dutch courage, Dutch auction, Dutch baby, Russian blue, English rose, Norway spruce,  Bulgarian split
+Dutch courage, Dutch auction, Dutch baby, Russian blue, English rose, Norway spruce, Bulgarian split
 Romanian deadlift, Romanian deadlifts, Russian twist, Russian twists, Swedish massage, Thai massage, Cuban sandwich
 Helsinki syndrome, Paris syndrome, Jerusalem syndrome, Munich moment, road to Damascus, Rome wasn't built, Norwalk virus
 nail polish, shoe polish, Trojan horse, Tasmanian devil, Tasmanian tiger, Bengal tiger, Maine Coon, Siberian husky

@@ -1,12 +1,12 @@
 // One-character forms such as 美 and 俄. Each is an everyday character too, so it counts only in a known pattern.
-import * as FORMS from '../data/placement/chineseAbbreviations.js';
-import { cutAround, isHanAt, wordWeight } from './hanBoundaries.js';
-import { definitionsOf, listOf } from './lists.js';
-import { lazy } from './memoize.js';
-import { createMention } from './mention.js';
-import { ROLE } from './overlay.js';
-import { findPlace } from './places.js';
-import { TRUST } from './trust.js';
+import * as FORMS from '../../data/placement/chineseAbbreviations.js';
+import { cutAround, isHanAt, wordWeight } from './boundaries.js';
+import { definitionsOf, listOf } from '../lists.js';
+import { lazy } from '../memoize.js';
+import { createMention } from '../mention.js';
+import { ROLE } from '../overlay.js';
+import { findPlace } from '../places.js';
+import { TRUST } from '../trust.js';
 
 const WEIGHT = { run: 9, withFollower: 10, withLeader: 9, alone: 15 };
 const AFTER_NUMBER = /[\d一二三四五六七八九十百千万两几今昨明翌每当近连次周][ ）)]*$/;

@@ -1,7 +1,7 @@
 // Finds the longest known name at each point of Latin-script text.
-import { WORD_JOINER } from './keys.js';
-import { lookUpLatin } from './lexicon.js';
-import { ROLE } from './overlay.js';
+import { WORD_JOINER } from '../keys.js';
+import { lookUpLatin } from '../lexicon.js';
+import { ROLE } from '../overlay.js';
 
 const GAP_WITHIN_NAME = /^(?:\s{1,2}|[-‐‑–'’‘ʻ`]|\. ?| [&-] |['’] | \()$/;
 const INITIALS = /^[A-Z0-9. ]+$/;

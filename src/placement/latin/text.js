@@ -1,11 +1,11 @@
 // Splits Latin-script text into words, and says what its capital letters are worth.
-import { LATIN_WORD_PAGES } from '../data/generated/latinWords.js';
-import { ENGLISH_MARKERS, FOREIGN_MARKERS } from '../data/placement/englishContext.js';
-import { foldWord, LATIN_WORD, WORD_JOINER } from './keys.js';
-import { keySetOf } from './lists.js';
-import { lazy, memoize } from './memoize.js';
-import { latinOverlay } from './overlay.js';
-import { searchTable } from './sortedTable.js';
+import { LATIN_WORD_PAGES } from '../../data/generated/latinWords.js';
+import { ENGLISH_MARKERS, FOREIGN_MARKERS } from '../../data/placement/englishContext.js';
+import { foldWord, LATIN_WORD, WORD_JOINER } from '../keys.js';
+import { keySetOf } from '../lists.js';
+import { lazy, memoize } from '../memoize.js';
+import { latinOverlay } from '../overlay.js';
+import { searchTable } from '../sortedTable.js';
 
 const SEPARATED_WORDS = new RegExp(`(${LATIN_WORD.source})`);
 const SENTENCE_BREAK = /[.!?:;|—–“‘"(]|\s['-]/;

@@ -1,21 +1,19 @@
 // Finds Chinese names, and judges each by the characters around it.
-import * as CONTEXT from '../data/placement/chineseContext.js';
-import { toSimplified } from '../utils/hanScript.js';
-import { findHanAbbreviations } from './hanAbbreviations.js';
-import { cutAround } from './hanBoundaries.js';
-import { hanNameStarts, pairSlot, stepThroughHanNames } from './lexicon.js';
-import { listOf } from './lists.js';
-import { lazy } from './memoize.js';
-import { createMention, NEEDS } from './mention.js';
-import { ROLE } from './overlay.js';
-import { TRUST } from './trust.js';
+import * as CONTEXT from '../../data/placement/chineseContext.js';
+import { toSimplified } from '../../utils/hanScript.js';
+import { findHanAbbreviations } from './abbreviations.js';
+import { cutAround } from './boundaries.js';
+import { hanNameStarts, pairSlot, stepThroughHanNames } from '../lexicon.js';
+import { listOf } from '../lists.js';
+import { lazy } from '../memoize.js';
+import { createMention, NEEDS } from '../mention.js';
+import { ROLE } from '../overlay.js';
+import { TRUST, WELL_KNOWN } from '../trust.js';
 
-const DROP = -1;
 const NATIVE_NAMES = new Set(['CN', 'TW', 'HK', 'MO', 'JP', 'KR', 'KP']);
 const NAME_DOT = /[·•‧・．]/;
 const WEIGHT_BY_TRUST = [5, 7, 10, 13];
 const KNOWN = 6.3;
-const WELL_KNOWN = 7.6;
 const LONGEST_CUE = 4;
 const STREET = /^[东西南北中]?[一二三四五]?(?:路(?![线透段面上过况易人])|大道|大街|街(?![头道区坊]))/;
 
@@ -74,14 +72,14 @@ function needsOfDoubtfulName(text, { entry, start, end }) {
 
 function needsOf(text, match) {
   const { entry, start, end } = match;
-  if (entry.role === ROLE.notPlace || entry.places().length === 0) return DROP;
+  if (entry.role === ROLE.notPlace || entry.places().length === 0) return NEEDS.never;
   if (entry.role === ROLE.hint) return NEEDS.nothing;
   const after = text.slice(end, end + 2 * LONGEST_CUE);
-  if (isInWorkTitle(text, start) || context().borrowing.test(after)) return DROP;
+  if (isInWorkTitle(text, start) || context().borrowing.test(after)) return NEEDS.never;
   if (entry.role !== ROLE.name) return entry.role === ROLE.sharedAlias ? NEEDS.country : NEEDS.nothing;
   const { country, kind } = entry.places()[0];
-  if (NATIVE_NAMES.has(country) && kind !== 'country' && STREET.test(after)) return DROP;
-  if (isPartOfPersonName(text, match)) return DROP;
+  if (NATIVE_NAMES.has(country) && kind !== 'country' && STREET.test(after)) return NEEDS.never;
+  if (isPartOfPersonName(text, match)) return NEEDS.never;
   return entry.trust >= TRUST.plain ? NEEDS.nothing : needsOfDoubtfulName(text, match);
 }
 
@@ -125,7 +123,7 @@ export function findHanMentions(source) {
     const match = longestMatchAt(text, at);
     if (!match) continue;
     const needs = needsOf(text, match);
-    if (needs !== DROP) {
+    if (needs !== NEEDS.never) {
       const mention = createMention(match.entry, at, match.end, needs);
       mention.isFigurative = isFigurative(text, match);
       mentions.push(mention);

@@ -1,8 +1,8 @@
 // Chinese has no spaces, so a name can appear by accident across two words: 日本 in 今日本报. This finds the
 // likeliest way to cut the few characters around a match into words, and sees whether the match survives.
-import { HAN_WORD_PAGES } from '../data/generated/hanWords.js';
-import { growingTrie } from './hanTrie.js';
-import { searchTable } from './sortedTable.js';
+import { HAN_WORD_PAGES } from '../../data/generated/hanWords.js';
+import { growingTrie } from '../growingTrie.js';
+import { searchTable } from '../sortedTable.js';
 
 const REACH = 3;
 const NO_CUT = 10000;
