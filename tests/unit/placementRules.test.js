@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { placeHeadline } from '../../src/placement/index.js';
 
 const UNPLACED = { confidence: 'none', place: null, evidence: null };
