@@ -7,7 +7,7 @@ import { needsOfAlias } from './aliases.js';
 import { findLatinNames } from './matches.js';
 import { needsOfName } from './names.js';
 import { ACCENTED, lists, surroundingsOf } from './surroundings.js';
-import { detectLanguage, readLatinText } from './text.js';
+import { markIfForeign, readLatinText } from './text.js';
 
 const STATE_ABBREVIATION = /^(?:(?:[A-Z][a-z]*\.){1,2}|[A-Z]{2}\b)/;
 const LONGEST_STATE_ABBREVIATION = 8;
@@ -68,7 +68,7 @@ function toMention(around, needs) {
 export function findLatinMentions(source) {
   const text = readLatinText(source);
   const matches = findLatinNames(text);
-  detectLanguage(text, matches);
+  markIfForeign(text, matches);
   const mentions = [];
   for (let at = 1; at < text.words.length; at++) {
     const state = text.gaps[at] === ', ' && stateAt(text, source, at);

@@ -89,7 +89,7 @@ const hasLowerOrdinaryWord = (words, lower) =>
 export const startsSentence = ({ gaps }, at) => at === 0 || SENTENCE_BREAK.test(gaps[at]);
 
 /** Sets `isEnglish`. Words inside `matches` have no vote: the "de" of Santiago de Cuba does not make a text Spanish. */
-export function detectLanguage(text, matches) {
+export function markIfForeign(text, matches) {
   let votes = 0;
   for (const word of text.words) votes += word.vote;
   if (votes >= 0) return;
