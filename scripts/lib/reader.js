@@ -7,7 +7,9 @@ const PRODUCT_BUTTONS = { plus: /Buy Plus|购买 Plus/, monthly: /Pro monthly|Pr
 /** Runs in the page. It shifts the date only: timers keep real time, so the app stays as lively as ever. */
 function installShiftableDate() {
   const RealDate = Date;
-  const now = () => RealDate.now() + Number(localStorage.getItem('clockShift'));
+  let shift = Number(localStorage.getItem('clockShift'));
+  window.passTime = (ms) => localStorage.setItem('clockShift', (shift += ms));
+  const now = () => RealDate.now() + shift;
   window.Date = class extends RealDate {
     constructor(...args) {
       super(...(args.length > 0 ? args : [now()]));
@@ -18,9 +20,9 @@ function installShiftableDate() {
 
 export class Reader {
   /** `camera` is where the map was left. `initScript` runs in the page first. The rest are Playwright's options. */
-  static async create(browser, origin, { profile, camera, initScript, realClock, ...options }) {
+  static async create(browser, origin, { profile, camera, initScript, ...options }) {
     const context = await browser.newContext({ ...PHONE, ...options });
-    if (!realClock) await context.addInitScript(installShiftableDate);
+    await context.addInitScript(installShiftableDate);
     if (initScript) await context.addInitScript(initScript);
     if (camera) {
       const saved = [`${profile}.lastCamera`, JSON.stringify({ ...MAP_SIZE, ...camera })];
@@ -84,11 +86,7 @@ export class Reader {
       .and(this.page.locator(':not([aria-busy=true])'))
       .waitFor();
 
-  passTime = (ms) =>
-    this.page.evaluate(
-      (more) => localStorage.setItem('clockShift', Number(localStorage.getItem('clockShift')) + more),
-      ms,
-    );
+  passTime = (ms) => this.page.evaluate((more) => window.passTime(more), ms);
 
   /** Taps the map's status. */
   async refresh() {

@@ -17,7 +17,8 @@ function groupByPoint(articles) {
   for (const article of articles) {
     const { lat, lng } = article;
     if (lat == null) continue;
-    const key = Math.round((lat + 90) * 1e4) * 4e6 + Math.round((lng + 180) * 1e4);
+    // To a hundredth of a degree, as the gazetteer gives it. Such a key is a small integer, which is fast to look up.
+    const key = (((lat + 90) * 100 + 0.5) | 0) * 36_001 + (((lng + 180) * 100 + 0.5) | 0);
     const point = byKey.get(key);
     if (point) {
       point.articles.push(article);

@@ -21,7 +21,9 @@ async function transact(db, work) {
 
 async function open() {
   const db = await openDatabaseAsync(`news-${environment.profile}.db`);
-  await db.execAsync('PRAGMA foreign_keys = ON; PRAGMA cache_size = -8000');
+  // In a browser each page read or written is a slow file call, so pages are few and large.
+  await db.execAsync('PRAGMA page_size = 65536; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY');
+  await db.execAsync('PRAGMA foreign_keys = ON');
   const { user_version: version } = await db.getFirstAsync('PRAGMA user_version');
   if (version > MIGRATIONS.length) throw new Failure('databaseTooNew');
   for (let from = version; from < MIGRATIONS.length; from += 1) {
