@@ -59,5 +59,7 @@ export default [
     },
   },
   { files: ['scripts/**', 'tests/**', 'bench/**', '*.config.*'], languageOptions: { globals: globals.node } },
+  // These scripts install their own data packages, and only when they are run.
+  { files: ['scripts/{gazetteer,outlines}/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['tests/phone/**'], languageOptions: { globals: globals.jest } },
 ];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { matchAnyKeyword, parseKeywords, queryPatterns } from '../../src/utils/keywords.js';
 
 test('lists are split as people type them', () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createSteadyLayout, layOutBubbles, MOST_BUBBLES } from '../../src/map/bubbleLayout.js';
 import { measureHeadline } from '../../src/map/bubbleMetrics.js';
 import { cameraOnNews, cameraThatSplits } from '../../src/map/cameras.js';
