@@ -62,6 +62,7 @@ appTest('tags are made, renamed, listed and deleted', async ({ open }) => {
   await reader.tap('Edit Storms');
   await reader.tap('Delete tag');
   await reader.tap('Delete');
+  await reader.role('button', 'Add tag').waitFor();
   await reader.back();
   await reader.tab('List');
   assert.doesNotMatch(await reader.card('Floods hit').innerText(), /Storms/);
