@@ -6,7 +6,10 @@ import { announceChange } from './changes';
 const BATCH_SIZE = 250;
 
 /** The gazetteer is large, so it loads when first needed and never before the first paint. */
-export const loadGazetteer = () => import('../placement');
+const loadGazetteer = () => import('../placement');
+
+/** Loads the gazetteer and has it build its tables, which it does on first meeting each script. */
+export const warmUpGazetteer = () => withPlaces([{ title: 'Rain in Paris' }, { title: '巴黎下雨' }]);
 
 /** Copies of the articles with their placement filled in. */
 export async function withPlaces(articles) {

@@ -9,7 +9,7 @@ import { announceChange } from './changes';
 import { currentTier } from './entitlement';
 import { fetchFeed } from './fetchFeed';
 import { ingestFeed } from './ingest';
-import { loadGazetteer } from './placing';
+import { warmUpGazetteer } from './placing';
 
 const inFlight = new Map();
 
@@ -70,7 +70,7 @@ export async function refreshNews({ sourceId, timeoutMs } = {}) {
   );
   const fetches = Promise.allSettled(wanted.map((source) => refreshOnce(source, timeoutMs)));
   // It loads while the requests are in the air. If it can't, placing reports that.
-  if (wanted.length > 0) loadGazetteer().catch(() => {});
+  if (wanted.length > 0) warmUpGazetteer().catch(() => {});
   const outcomes = await fetches;
   if (tierHas(tier, 'alerts')) await checkAlerts();
 

@@ -1,11 +1,11 @@
-import { IN_LIST, INSERT_ARTICLES, PLACEMENT_COLUMNS, selectArticles } from './articleRows';
+import { articlesAsJson, IN_LIST, INSERT_ARTICLES, PLACEMENT_COLUMNS, selectArticles } from './articleRows';
 import { inTransaction, withDatabase } from './database';
 
 export const loadArticles = () => withDatabase((db) => selectArticles(db, ''));
 
 /** A search result is not stored until it is marked, and a refresh may prune an article just as it is starred. */
 const ensureStored = (db, articles) =>
-  db.runAsync(`${INSERT_ARTICLES} WHERE true ON CONFLICT (id) DO NOTHING`, [JSON.stringify(articles)]);
+  db.runAsync(`${INSERT_ARTICLES} WHERE true ON CONFLICT (id) DO NOTHING`, [articlesAsJson(articles)]);
 
 /** Sets `mark`, which is 'read' or 'favorite'. */
 export function saveMark(articles, mark, value) {

@@ -48,6 +48,15 @@ export function withDatabase(work) {
 
 export const inTransaction = (work) => withDatabase((db) => transact(db, work));
 
+/** The JSON `expression` for each row of `query`, all fetched as one text. */
+export async function selectJson(db, expression, query, parameters) {
+  const { rows } = await db.getFirstAsync(`SELECT json_group_array(${expression}) AS rows FROM (${query})`, parameters);
+  return JSON.parse(rows);
+}
+
+/** Runs a statement that returns ids. */
+export const selectIds = async (db, sql, parameters) => (await db.getAllAsync(sql, parameters)).map(({ id }) => id);
+
 /** Sets the given columns of one row. Table and column names come from code, never from input. */
 export function updateRow(db, table, id, changes) {
   const assignments = Object.keys(changes).map((column) => `${column} = ?`);

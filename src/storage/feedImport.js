@@ -1,34 +1,39 @@
 import { ARTICLE_CAP } from '../config/limits';
 import { DAY } from '../utils/time';
-import { CONTENT_COLUMNS, IN_LIST, INSERT_ARTICLES, IS_DISPOSABLE, selectArticles, selectIds } from './articleRows';
-import { inTransaction, withDatabase } from './database';
-import { updateSourceRow } from './sources';
+import {
+  articlesAsJson,
+  CONTENT_COLUMNS,
+  IN_LIST,
+  INSERT_ARTICLES,
+  IS_DISPOSABLE,
+  selectArticles,
+} from './articleRows';
+import { inTransaction, selectIds, selectJson, withDatabase } from './database';
+import { recordOutcomes } from './sources';
 
-const ROWS_PER_STATEMENT = 250;
+/** Turning more than this into JSON, or back, would hold the screen. */
+const ROWS_PER_STATEMENT = 1000;
 const PRUNED_MEMORY_MS = 30 * DAY;
 
-// Two feeds may carry one story. The first keeps it for as long as it is enabled, so the two never take turns.
-const isOpenTo = (sourceId) => `(articles.sourceId IS ${sourceId}
-  OR NOT EXISTS (SELECT 1 FROM sources WHERE sources.id = articles.sourceId AND enabled))`;
-
 /**
- * What is already known of these ids: a Map to the stored `{ sourceId, title, summary, updatedAt }`, or to null for
- * an article that this source may not write because it was pruned or belongs to another.
+ * What is already known of these ids: a Map to `{ isPruned }`, or to the stored
+ * `{ sourceId, isSourceEnabled, title, summary, updatedAt }`.
  */
-export async function loadKnownStories(sourceId, ids) {
+export async function loadKnownStories(ids) {
   const list = JSON.stringify(ids);
-  const { known } = await withDatabase((db) =>
-    db.getFirstAsync(
-      `SELECT json_group_array(json_array(id, json(story))) AS known FROM (
-         SELECT id, NULL AS story FROM pruned WHERE id ${IN_LIST}
-         UNION ALL
-         SELECT id, iif(${isOpenTo('?')},
-           json_object('sourceId', sourceId, 'title', title, 'summary', summary, 'updatedAt', updatedAt), NULL)
-         FROM articles WHERE id ${IN_LIST})`,
-      [list, sourceId, list],
+  const known = await withDatabase((db) =>
+    selectJson(
+      db,
+      'json_array(id, json(story))',
+      `SELECT id, json_object('isPruned', 1) AS story FROM pruned WHERE id ${IN_LIST}
+       UNION ALL
+       SELECT articles.id, json_object('sourceId', sourceId, 'isSourceEnabled', enabled,
+         'title', title, 'summary', summary, 'updatedAt', updatedAt)
+       FROM articles LEFT JOIN sources ON sources.id = sourceId WHERE articles.id ${IN_LIST}`,
+      [list, list],
     ),
   );
-  return new Map(JSON.parse(known));
+  return new Map(known);
 }
 
 async function upsert(db, articles) {
@@ -37,13 +42,21 @@ async function upsert(db, articles) {
     const batch = articles.slice(start, start + ROWS_PER_STATEMENT);
     await db.runAsync(
       `${INSERT_ARTICLES} WHERE true ON CONFLICT (id) DO UPDATE
-       SET ${CONTENT_COLUMNS.map((column) => `${column} = excluded.${column}`)} WHERE ${isOpenTo('excluded.sourceId')}`,
-      [JSON.stringify(batch)],
+       SET ${CONTENT_COLUMNS.map((column) => `${column} = excluded.${column}`)}`,
+      [articlesAsJson(batch)],
     );
     stored.push(...(await selectArticles(db, `WHERE id ${IN_LIST}`, [JSON.stringify(batch.map(({ id }) => id))])));
   }
   return stored;
 }
+
+/** A pruned story is remembered for a month, and after that for as long as its feed still lists it. */
+const forgetPruned = (db, imports, now) =>
+  db.runAsync(`DELETE FROM pruned WHERE sourceId ${IN_LIST} AND prunedAt < ? AND id NOT ${IN_LIST}`, [
+    JSON.stringify(imports.map(({ source }) => source.id)),
+    now - PRUNED_MEMORY_MS,
+    JSON.stringify(imports.flatMap(({ listedIds }) => listedIds)),
+  ]);
 
 /** Brings the total down to the cap, oldest read articles first, and remembers them so that they don't come back. */
 async function prune(db, now) {
@@ -59,19 +72,19 @@ async function prune(db, now) {
 }
 
 /**
- * Saves one fetch of a feed in one transaction, so that its ETag is never stored without its articles.
- * `listedIds` are all the stories that the feed holds now. Returns `{ stored, removedIds }`.
+ * Saves fetched feeds in one transaction, so that an ETag is never stored without its articles. Each is
+ * `{ source, outcome, articles, listedIds }`, the last being all the stories that the feed holds now.
+ * Pruning is the slow part, so it is left to the next import if `isFollowed()`. Returns `{ stored, removedIds }`.
  */
-export function importFeed({ source, sourceChanges, articles, listedIds, now }) {
+export function importFeeds(imports, { now, isFollowed }) {
   return inTransaction(async (db) => {
-    const stillWanted = await updateSourceRow(db, source, sourceChanges);
-    if (!stillWanted || articles.length === 0) return { stored: [], removedIds: [] };
-    const stored = await upsert(db, articles);
-    await db.runAsync(`DELETE FROM pruned WHERE sourceId = ? AND prunedAt < ? AND id NOT ${IN_LIST}`, [
-      source.id,
-      now - PRUNED_MEMORY_MS,
-      JSON.stringify(listedIds),
-    ]);
-    return { stored, removedIds: await prune(db, now) };
+    const wantedIds = await recordOutcomes(db, imports);
+    const withNews = imports.filter(({ source, articles }) => articles.length > 0 && wantedIds.includes(source.id));
+    const stored = await upsert(
+      db,
+      withNews.flatMap(({ articles }) => articles),
+    );
+    await forgetPruned(db, withNews, now);
+    return { stored, removedIds: isFollowed() ? [] : await prune(db, now) };
   });
 }

@@ -46,7 +46,6 @@ export const MIGRATIONS = [
     placementVersion TEXT NOT NULL,
     summary TEXT NOT NULL
   );
-  CREATE INDEX articles_by_date ON articles (publishedAt);
   CREATE INDEX articles_by_source ON articles (sourceId);
   CREATE INDEX articles_in_pruning_order ON articles (favorite, read DESC, publishedAt);
 

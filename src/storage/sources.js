@@ -1,5 +1,5 @@
-import { IN_LIST, IS_DISPOSABLE, selectArticles, selectIds } from './articleRows';
-import { inTransaction, updateRow, withDatabase } from './database';
+import { IN_LIST, IS_DISPOSABLE, selectArticles } from './articleRows';
+import { inTransaction, selectIds, updateRow, withDatabase } from './database';
 
 const NEVER_FETCHED = { status: 'ok', failCount: 0, failure: null, etag: null, attemptedAt: null, waitMs: 0 };
 
@@ -8,14 +8,21 @@ export async function loadSources() {
   return rows.map((row) => ({ ...row, enabled: Boolean(row.enabled), failure: JSON.parse(row.failure) }));
 }
 
-/** Records a fetch. Returns false, having written nothing, if the source was deleted or readdressed meanwhile. */
-export async function updateSourceRow(db, source, { failure, ...changes }) {
-  const current = await db.getFirstAsync('SELECT 1 FROM sources WHERE id = ? AND url = ?', [source.id, source.url]);
-  if (current) await updateRow(db, 'sources', source.id, { ...changes, failure: failure && JSON.stringify(failure) });
-  return Boolean(current);
+/**
+ * Records each `{ source, outcome }`, and returns the ids of those sources. One that was deleted or readdressed during
+ * its fetch is left out.
+ */
+export function recordOutcomes(db, fetches) {
+  const assignments = Object.keys(fetches[0].outcome).map((column) => `${column} = value ->> '${column}'`);
+  return selectIds(
+    db,
+    `UPDATE sources SET ${assignments} FROM json_each(?)
+     WHERE sources.id = value ->> 'id' AND url = value ->> 'url' RETURNING id`,
+    [JSON.stringify(fetches.map(({ source: { id, url }, outcome }) => ({ ...outcome, id, url })))],
+  );
 }
 
-export const saveFetchOutcome = (source, changes) => withDatabase((db) => updateSourceRow(db, source, changes));
+export const saveFetchOutcome = (source, outcome) => withDatabase((db) => recordOutcomes(db, [{ source, outcome }]));
 
 export const saveSourceEnabled = (id, enabled) =>
   withDatabase((db) => updateRow(db, 'sources', id, { enabled: Number(enabled) }));

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { RADIUS, TOUCH_SIZE } from '../../config/theme';
 import { placeNameOf } from '../../i18n/describe';
@@ -70,7 +71,7 @@ function HeadlineCard({ count, unread, place, shape, textScale }) {
 }
 
 /** A cluster on the map: a card with its count and top headline, on a stem, or a disc with the count alone. */
-export default function Bubble({ bubble: { cluster, callout }, textScale, onPress }) {
+function Bubble({ bubble: { cluster, callout }, textScale, onPress }) {
   const t = useT();
   const styles = useStyles();
   const { count, top } = cluster;
@@ -100,6 +101,8 @@ export default function Bubble({ bubble: { cluster, callout }, textScale, onPres
     </MapMarker>
   );
 }
+
+export default memo(Bubble);
 
 const useStyles = themedStyles(({ colors, shadow }) => ({
   frame: { pointerEvents: 'box-none' },

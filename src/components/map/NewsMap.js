@@ -1,4 +1,4 @@
-import { useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createSteadyLayout } from '../../map/bubbleLayout';
 import { cameraThatSplits } from '../../map/cameras';
@@ -30,7 +30,9 @@ export default function NewsMap({ ref, articles, initialView, overlay, onViewSet
   const [layOut] = useState(createSteadyLayout);
   const [openIds, setOpenIds] = useState(null);
 
-  const clustersAt = useMemo(() => indexClusters(articles), [articles]);
+  // A mark shows where it was tapped first, and on the bubbles after.
+  const mapped = useDeferredValue(articles);
+  const clustersAt = useMemo(() => indexClusters(mapped), [mapped]);
   const bubbles = useMemo(
     () => layOut(clustersAt, view, { textScale, controls: [...MAP_ORNAMENTS, zoomButtonsRect(view)] }),
     [layOut, clustersAt, view, textScale],
