@@ -11,28 +11,30 @@ export const zoomStepOf = (zoom) => Math.floor(zoom / ZOOM_STEP + 1e-6) * ZOOM_S
 const outranks = (article, other) =>
   article.read === other.read ? article.publishedAt > other.publishedAt : other.read;
 
+/** To a hundredth of a degree, as the gazetteer gives it. Such a key is a small integer, which is fast to look up. */
+const keyOf = ({ lat, lng }) => (((lat + 90) * 100 + 0.5) | 0) * 36_001 + (((lng + 180) * 100 + 0.5) | 0);
+
 /** Thousands of articles share a few hundred points, so points are what is clustered. Busiest first. */
 function groupByPoint(articles) {
   const byKey = new Map();
   for (const article of articles) {
     const { lat, lng } = article;
     if (lat == null) continue;
-    // To a hundredth of a degree, as the gazetteer gives it. Such a key is a small integer, which is fast to look up.
-    const key = (((lat + 90) * 100 + 0.5) | 0) * 36_001 + (((lng + 180) * 100 + 0.5) | 0);
+    const key = keyOf(article);
     const point = byKey.get(key);
     if (point) {
-      point.articles.push(article);
+      point.count += 1;
       if (outranks(article, point.top)) point.top = article;
-    } else byKey.set(key, { key, lat, lng, x: toX(lng), y: toY(lat), articles: [article], top: article });
+    } else byKey.set(key, { key, lat, lng, x: toX(lng), y: toY(lat), count: 1, top: article });
   }
-  return [...byKey.values()].sort((a, b) => b.articles.length - a.articles.length || a.key - b.key);
+  return [...byKey.values()].sort((a, b) => b.count - a.count || a.key - b.key);
 }
 
 function toCluster(seed, points) {
   let count = 0;
   let top = seed.top;
   for (const point of points) {
-    count += point.articles.length;
+    count += point.count;
     if (outranks(point.top, top)) top = point.top;
   }
   return { key: seed.key, lat: seed.lat, lng: seed.lng, x: seed.x, y: seed.y, seed, points, count, top };
@@ -77,4 +79,8 @@ export function indexClusters(articles) {
   };
 }
 
-export const articlesOf = (cluster) => cluster.points.flatMap((point) => point.articles);
+/** Those of the indexed `articles` that are in the cluster. */
+export function articlesOf(cluster, articles) {
+  const keys = new Set(cluster.points.map(({ key }) => key));
+  return articles.filter((article) => article.lat != null && keys.has(keyOf(article)));
+}

@@ -50,15 +50,13 @@ function assertNoOverlap(bubbles, view) {
   const project = projectorFor(view);
   const parts = bubbles.flatMap(({ cluster, box, callout }) => {
     const { x, y } = project(cluster);
-    return [box, callout?.stem]
-      .filter(Boolean)
-      .map((rect) => ({
-        cluster,
-        left: x + rect.left,
-        right: x + rect.right,
-        top: y + rect.top,
-        bottom: y + rect.bottom,
-      }));
+    return [box, callout?.stem].filter(Boolean).map((rect) => ({
+      cluster,
+      left: x + rect.left,
+      right: x + rect.right,
+      top: y + rect.top,
+      bottom: y + rect.bottom,
+    }));
   });
   const overlap = (a, b) =>
     a.cluster !== b.cluster && a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
@@ -78,7 +76,7 @@ test('at every zoom, cluster counts add up to the placed articles, each within t
         clusters.reduce((sum, { count }) => sum + count, 0),
         placed.length,
       );
-      assert.equal(new Set(clusters.flatMap(articlesOf)).size, placed.length);
+      assert.equal(new Set(clusters.flatMap((cluster) => articlesOf(cluster, articles))).size, placed.length);
       const isNear = (cluster, { x, y }) =>
         Math.hypot(eastOf(cluster.x, x), y - cluster.y) * worldSize(step) <= CLUSTER_RADIUS + 1e-6;
       assert.ok(clusters.every((cluster) => cluster.points.every((point) => isNear(cluster, point))));
@@ -111,7 +109,7 @@ test('no story well inside the view is left without a bubble, even past the limi
   );
   const view = { lng: 0, lat: 0, zoom: 4.2, width: 1400, height: 900 };
   const bubbles = layOutBubbles(indexClusters(grid), view);
-  const onMap = new Set(bubbles.flatMap(({ cluster }) => articlesOf(cluster)));
+  const onMap = new Set(bubbles.flatMap(({ cluster }) => articlesOf(cluster, grid)));
   const middle = boundsOf({ ...view, width: 1200, height: 700 });
   assert.ok(bubbles.length <= MOST_BUBBLES);
   assert.deepEqual(
@@ -143,12 +141,12 @@ test('tapping a cluster finds a camera where it has split, unless its stories sh
   check(scenes, ({ view, articles }) => {
     for (const cluster of indexClusters(articles)(zoomStepOf(view.zoom)).slice(0, 5)) {
       const camera = cameraThatSplits(cluster);
-      const partsAt = (zoom) => indexClusters(articlesOf(cluster))(zoomStepOf(zoom)).length;
+      const partsAt = (zoom) => indexClusters(articlesOf(cluster, articles))(zoomStepOf(zoom)).length;
       if (camera === null) assert.equal(partsAt(MAX_ZOOM), 1);
       else
         assert.ok(
           partsAt(camera.zoom) > 1 &&
-            articlesOf(cluster).every((story) => isInside(boundsOf({ ...PHONE, ...camera }), story)),
+            articlesOf(cluster, articles).every((story) => isInside(boundsOf({ ...PHONE, ...camera }), story)),
         );
     }
   });

@@ -45,9 +45,9 @@ export default function NewsMap({ ref, articles, initialView, overlay, onViewSet
     (cluster) => {
       const closer = cameraThatSplits(cluster);
       if (closer) moveTo(closer);
-      setOpenIds(closer ? null : new Set(articlesOf(cluster).map(({ id }) => id)));
+      setOpenIds(closer ? null : new Set(articlesOf(cluster, mapped).map(({ id }) => id)));
     },
-    [moveTo],
+    [moveTo, mapped],
   );
 
   if (!CAN_DRAW_MAP) return <EmptyState icon="map-outline" title={t('map.noTokenTitle')} message={t('map.noToken')} />;
