@@ -1,7 +1,8 @@
-import { DISC_SIZE, measureHeadline } from './bubbleMetrics.js';
-import { findCallout, LONGEST_STEM } from './callouts.js';
+import { discSizeFor, LARGEST_DISC, measureHeadline } from './bubbleMetrics.js';
+import { findCallout } from './callouts.js';
 import { ZOOM_STEP, zoomStepOf } from './clusters.js';
 import { projectorFor } from './projection.js';
+import { overlaps, shifted, squareOf } from './rects.js';
 
 export const MOST_BUBBLES = 100;
 /** Bubbles this far outside the view are mounted too, ready for a pan. */
@@ -10,21 +11,12 @@ const MARGIN = 120;
 const TOLERATED_CUT = 48;
 /** A new headline keeps this far from the edge of the view. */
 const EDGE = 4;
-/** No card reaches further than this from its point. */
-const REACH = LONGEST_STEM + 220;
-const HALF_DISC = DISC_SIZE / 2;
-const DISC = { left: -HALF_DISC, top: -HALF_DISC, right: HALF_DISC, bottom: HALF_DISC };
+const NEARBY = { longest: 72, sway: 0 };
+/** The biggest bubbles may look further for room, on slanted stems too. It is slow, and many such stems would tangle. */
+const FAR = { longest: 136, sway: 90 };
+const BIGGEST_FEW = 5;
 
-const overlaps = (a, b) => a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
-
-const areNeighbours = (a, b) => Math.hypot(a.x - b.x, a.y - b.y) < LONGEST_STEM;
-
-const shifted = (rect, x, y) => ({
-  left: rect.left + x,
-  top: rect.top + y,
-  right: rect.right + x,
-  bottom: rect.bottom + y,
-});
+const areNeighbours = (a, b) => Math.hypot(a.x - b.x, a.y - b.y) < NEARBY.longest;
 
 /** The clusters in and around the view. If more than can be mounted are in it, they are merged as if zoomed out. */
 function spotsInView(clustersAt, view) {
@@ -34,14 +26,17 @@ function spotsInView(clustersAt, view) {
     for (const cluster of clustersAt(step)) {
       const { x, y } = project(cluster);
       const outside = Math.max(-x, -y, x - view.width, y - view.height);
-      if (outside <= MARGIN) spots.push({ cluster, x, y, outside, callout: null });
+      if (outside <= MARGIN) {
+        spots.push({ cluster, x, y, outside, disc: [squareOf(discSizeFor(cluster.count) / 2)], callout: null });
+      }
     }
     spots.sort((a, b) => a.outside - b.outside);
-    if (spots.length <= MOST_BUBBLES || spots[MOST_BUBBLES].outside > HALF_DISC) return spots.slice(0, MOST_BUBBLES);
+    if (spots.length <= MOST_BUBBLES || spots[MOST_BUBBLES].outside > LARGEST_DISC / 2)
+      return spots.slice(0, MOST_BUBBLES);
   }
 }
 
-const partsOf = ({ callout }) => (callout ? [callout.card, callout.stem] : [DISC]);
+const partsOf = ({ callout, disc }) => callout?.parts ?? disc;
 
 /**
  * What the other bubbles cover, as seen from this one's point, at any zoom within the step: points drift apart as
@@ -52,10 +47,9 @@ function obstaclesAround(spot, spots, zoom) {
   const furthest = closest * 2 ** ZOOM_STEP;
   const obstacles = [];
   for (const other of spots) {
+    if (other === spot) continue;
     const x = other.x - spot.x;
     const y = other.y - spot.y;
-    const range = other.callout ? 2 * REACH : REACH;
-    if (other === spot || y > range || y < -range || x > range || x < -range) continue;
     for (const { left, top, right, bottom } of partsOf(other)) {
       obstacles.push({
         left: left + x * (x < 0 ? furthest : closest),
@@ -90,7 +84,7 @@ function keepCallouts(spots, previous, view, shapesOf) {
 /**
  * Gives each cluster in view a bubble: a card with its headline on a free side, biggest and newest first, or else a
  * disc with its count. `previous` is the last result, whose cards stay put. Cards avoid the `controls` on screen.
- * Returns `[{ cluster, box, callout }]`, with `box` the card or the disc, in pixels from the cluster's point.
+ * Returns `[{ cluster, callout, parts }]`, with `parts` the rectangles that it covers, in pixels from the cluster's point.
  */
 export function layOutBubbles(clustersAt, view, { previous = [], controls = [], textScale = 1 } = {}) {
   const spots = spotsInView(clustersAt, view);
@@ -99,21 +93,21 @@ export function layOutBubbles(clustersAt, view, { previous = [], controls = [], 
   keepCallouts(spots, previous, view, shapesOf);
 
   const room = { left: EDGE, top: EDGE, right: view.width - EDGE, bottom: view.height - EDGE };
-  function tryCallout(spot) {
+  function tryCallout(spot, reach) {
     const fromSpot = (rect) => shifted(rect, -spot.x, -spot.y);
     const obstacles = obstaclesAround(spot, spots, view.zoom).concat(controls.map(fromSpot));
-    spot.callout = findCallout(shapesOf(spot), obstacles, fromSpot(room));
+    spot.callout = findCallout(shapesOf(spot), obstacles, fromSpot(room), reach);
     return spot.callout;
   }
 
   // A card takes the place of its disc, which may make room for a neighbour that was passed over.
   const passedOver = [];
-  for (const spot of spots) {
-    if (spot.callout || spot.outside > 0) continue;
-    if (!tryCallout(spot)) passedOver.push(spot);
-    else passedOver.filter((other) => !other.callout && areNeighbours(spot, other)).forEach(tryCallout);
+  for (const [rank, spot] of spots.filter(({ outside }) => outside <= 0).entries()) {
+    if (spot.callout) continue;
+    if (!tryCallout(spot, rank < BIGGEST_FEW ? FAR : NEARBY)) passedOver.push(spot);
+    else for (const other of passedOver) if (!other.callout && areNeighbours(spot, other)) tryCallout(other, NEARBY);
   }
-  return spots.map(({ cluster, callout }) => ({ cluster, box: callout?.card ?? DISC, callout }));
+  return spots.map((spot) => ({ cluster: spot.cluster, callout: spot.callout, parts: partsOf(spot) }));
 }
 
 /** A `layOutBubbles` that remembers its last result across pans, until the zoom or the set of stories changes. */

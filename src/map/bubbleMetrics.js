@@ -4,10 +4,11 @@ import { shorten } from '../utils/text.js';
 const HEADLINE_LENGTH = 60;
 
 /** Two discs of this size, 50 px apart in any direction, can't overlap even as squares. */
-export const DISC_SIZE = 34;
-export const BUBBLE = { fontSize: 12, lineHeight: 15, headerFontSize: 11, headerHeight: 18, padding: 6 };
+export const LARGEST_DISC = 34;
+export const discSizeFor = (count) => (count < 10 ? 24 : count < 100 ? 29 : LARGEST_DISC);
+export const BUBBLE = { fontSize: 12, lineHeight: 14, headerFontSize: 11, headerHeight: 16, padding: 5 };
 /** The widths that a headline's column may take, best first. */
-const TEXT_WIDTHS = [148, 100];
+const TEXT_WIDTHS = [140, 100];
 const NARROWEST_TEXT = 100;
 const MOST_LINES = 6;
 /** The padding and the border, on both sides. */
@@ -18,7 +19,8 @@ function characterWidth(character) {
   if (character >= '\u1100' && (character < '\u2010' || character > '\u2027')) return 1;
   if (" .,:;'’‘!|iljIftr-".includes(character)) return 0.34;
   if ('mwMW—…%@'.includes(character)) return 0.94;
-  return character >= 'A' && character <= 'Z' ? 0.7 : 0.58;
+  if ('cksvxyz'.includes(character)) return 0.52;
+  return character >= 'A' && character <= 'Z' ? 0.68 : 0.57;
 }
 
 const SPACE_WIDTH = 0.3;

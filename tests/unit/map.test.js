@@ -48,9 +48,9 @@ const scenes = fc
 
 function assertNoOverlap(bubbles, view) {
   const project = projectorFor(view);
-  const parts = bubbles.flatMap(({ cluster, box, callout }) => {
+  const parts = bubbles.flatMap(({ cluster, parts: covered }) => {
     const { x, y } = project(cluster);
-    return [box, callout?.stem].filter(Boolean).map((rect) => ({
+    return covered.map((rect) => ({
       cluster,
       left: x + rect.left,
       right: x + rect.right,
@@ -135,6 +135,21 @@ test('a lone bubble gets its headline wherever it is in the view', () => {
     const story = article(east * (PHONE.width - 40) * degrees, north * (PHONE.height - 40) * degrees, { title });
     assert.ok(layOutBubbles(indexClusters([story]), { ...PHONE, lng: 0, lat: 0, zoom: 8 })[0].callout);
   });
+});
+
+test('the biggest bubble gets its headline on a slanted stem when neighbours block all four sides', () => {
+  const degrees = 360 / worldSize(8);
+  const around = [
+    [60, 0],
+    [-60, 0],
+    [0, 60],
+    [0, -60],
+  ].map(([x, y]) => article(x * degrees, y * degrees));
+  const view = { ...PHONE, lng: 0, lat: 0, zoom: 8 };
+  const bubbles = layOutBubbles(indexClusters([article(0, 0), article(0, 0), ...around]), view);
+  const { tip } = bubbles.find(({ cluster }) => cluster.count === 2).callout;
+  assert.ok(tip.x !== 0 && tip.y !== 0);
+  assertNoOverlap(bubbles, view);
 });
 
 test('tapping a cluster finds a camera where it has split, unless its stories share a point', () => {

@@ -1,16 +1,15 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import { RADIUS, TOUCH_SIZE } from '../../config/theme';
+import { TOUCH_SIZE } from '../../config/theme';
 import { placeNameOf } from '../../i18n/describe';
-import { BUBBLE, DISC_SIZE } from '../../map/bubbleMetrics';
-import { DOT_RADIUS } from '../../map/callouts';
+import { BUBBLE, discSizeFor, LARGEST_DISC } from '../../map/bubbleMetrics';
+import { DOT_RADIUS, STEM_WIDTH } from '../../map/callouts';
+import { enclosing, squareOf } from '../../map/rects';
 import { useT } from '../../stores/settings';
 import { themedStyles } from '../base/theming';
 import Touchable from '../base/Touchable';
 import { MapMarker } from './MapSurface';
 
-const STEM_WIDTH = 2;
-const squareOf = (radius) => ({ left: -radius, top: -radius, right: radius, bottom: radius });
 const DISC_TARGET = squareOf(TOUCH_SIZE / 2);
 const DOT = squareOf(DOT_RADIUS);
 
@@ -22,18 +21,12 @@ const boxOf = ({ left, top, right, bottom }, origin = { left: 0, top: 0 }) => ({
   height: bottom - top,
 });
 
-/** The line down the middle of the room that the layout kept for the stem. */
-function lineOf({ left, top, right, bottom }) {
-  const half = STEM_WIDTH / 2;
-  return left === -right ? { top, bottom, left: -half, right: half } : { left, right, top: -half, bottom: half };
+/** A line from the point to `tip`: drawn level, about its middle, and then turned. */
+function stemStyle({ x, y }, origin) {
+  const half = Math.hypot(x, y) / 2;
+  const level = { left: x / 2 - half, right: x / 2 + half, top: (y - STEM_WIDTH) / 2, bottom: (y + STEM_WIDTH) / 2 };
+  return { ...boxOf(level, origin), transform: [{ rotate: `${Math.atan2(y, x)}rad` }] };
 }
-
-const enclosing = (a, b) => ({
-  left: Math.min(a.left, b.left),
-  top: Math.min(a.top, b.top),
-  right: Math.max(a.right, b.right),
-  bottom: Math.max(a.bottom, b.bottom),
-});
 
 /** Filled while the bubble holds unread news, and outlined once all is read. */
 function Count({ count, unread, fontSize, style, testID }) {
@@ -47,7 +40,7 @@ function Count({ count, unread, fontSize, style, testID }) {
   );
 }
 
-function HeadlineCard({ count, unread, place, shape, textScale }) {
+function HeadlineCard({ count, unread, place, area, shape, textScale }) {
   const styles = useStyles();
   const fontSize = BUBBLE.headerFontSize * textScale;
   const headlineSize = { fontSize: BUBBLE.fontSize * textScale, lineHeight: BUBBLE.lineHeight * textScale };
@@ -55,9 +48,14 @@ function HeadlineCard({ count, unread, place, shape, textScale }) {
     <View testID="bubble" style={styles.card}>
       <View style={[styles.header, { height: BUBBLE.headerHeight * textScale }]}>
         <Count count={count} unread={unread} fontSize={fontSize} style={styles.pill} />
-        <Text allowFontScaling={false} numberOfLines={1} style={[styles.place, { fontSize }]}>
-          {place}
-        </Text>
+        <View style={styles.places}>
+          <Text allowFontScaling={false} numberOfLines={1} style={[styles.place, { fontSize }]}>
+            {place}
+          </Text>
+          <Text allowFontScaling={false} numberOfLines={1} style={[styles.area, { fontSize }]}>
+            {area}
+          </Text>
+        </View>
       </View>
       <Text
         allowFontScaling={false}
@@ -76,25 +74,39 @@ function Bubble({ bubble: { cluster, callout }, textScale, onPress }) {
   const styles = useStyles();
   const { count, top } = cluster;
   const unread = !top.read;
-  // The name is that of the place under the dot, though the top headline may be from a neighbour.
-  const name = placeNameOf(cluster.seed.top, t.language);
-  const place = cluster.points.length > 1 ? t('map.andNearby', { place: name }) : name;
-  const extent = callout ? enclosing(callout.card, callout.stem) : DISC_TARGET;
+  // The name is that of the place under the dot, though the top headline may be from elsewhere in the area.
+  const place = placeNameOf(cluster.seed.top, t.language);
+  const area = cluster.points.length > 1 ? t('map.areaSuffix') : '';
+  const extent = callout ? enclosing(callout.card, DOT) : DISC_TARGET;
   const frame = boxOf(extent);
+  const discSize = discSizeFor(count);
   return (
     <MapMarker lng={cluster.lng} lat={cluster.lat} frame={frame} inFront={!callout}>
       <View style={[styles.frame, { width: frame.width, height: frame.height }]}>
-        {callout && <View style={[styles.stem, boxOf(lineOf(callout.stem), extent)]} />}
+        {callout && <View style={[styles.stem, stemStyle(callout.tip, extent)]} />}
         {callout && <View style={[styles.dot, boxOf(DOT, extent)]} />}
         <Touchable
-          label={t(unread ? 'map.bubbleUnread' : 'map.bubble', { count, place, title: top.title })}
+          label={t(unread ? 'map.bubbleUnread' : 'map.bubble', { count, place: place + area, title: top.title })}
           onPress={() => onPress(cluster)}
           style={[styles.target, boxOf(callout?.card ?? DISC_TARGET, extent)]}
         >
           {callout ? (
-            <HeadlineCard count={count} unread={unread} place={place} shape={callout.shape} textScale={textScale} />
+            <HeadlineCard
+              count={count}
+              unread={unread}
+              place={place}
+              area={area}
+              shape={callout.shape}
+              textScale={textScale}
+            />
           ) : (
-            <Count testID="bubble" count={count} unread={unread} fontSize={count > 999 ? 11 : 13} style={styles.disc} />
+            <Count
+              testID="bubble"
+              count={count}
+              unread={unread}
+              fontSize={count > 999 ? 11 : 12}
+              style={[styles.disc, { width: discSize, height: discSize }]}
+            />
           )}
         </Touchable>
       </View>
@@ -104,7 +116,7 @@ function Bubble({ bubble: { cluster, callout }, textScale, onPress }) {
 
 export default memo(Bubble);
 
-const useStyles = themedStyles(({ colors, shadow }) => ({
+const useStyles = themedStyles(({ dark, colors, shadow }) => ({
   frame: { pointerEvents: 'box-none' },
   target: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   stem: { position: 'absolute', backgroundColor: colors.primary },
@@ -118,7 +130,7 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
   count: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: DISC_SIZE / 2,
+    borderRadius: LARGEST_DISC / 2,
     borderWidth: 1.5,
     borderColor: colors.primary,
     backgroundColor: colors.surface,
@@ -126,21 +138,23 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
   unreadCount: { backgroundColor: colors.primary },
   number: { fontWeight: '700', color: colors.primary, includeFontPadding: false },
   unreadNumber: { color: colors.onPrimary },
-  disc: { width: DISC_SIZE, height: DISC_SIZE, ...shadow },
-  pill: { minWidth: 20, height: '90%', paddingHorizontal: 3 },
+  disc: shadow,
+  pill: { minWidth: 18, height: '100%', paddingHorizontal: 3 },
   card: {
     width: '100%',
     height: '100%',
     justifyContent: 'center',
     padding: BUBBLE.padding,
-    borderRadius: RADIUS.card,
+    borderRadius: 10,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: dark ? colors.control : colors.border,
     backgroundColor: colors.surface,
     ...shadow,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  place: { flex: 1, fontWeight: '600', color: colors.primary },
+  places: { flex: 1, flexDirection: 'row' },
+  area: { flexShrink: 0, color: colors.secondary },
+  place: { flexShrink: 1, fontWeight: '600', color: colors.primary },
   unreadText: { color: colors.text },
   readText: { color: colors.secondary },
 }));

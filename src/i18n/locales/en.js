@@ -53,7 +53,7 @@ export default {
     one: '1 story, unread. %{place}: %{title}',
     other: '%{count} stories, with unread. %{place}: %{title}',
   },
-  'map.andNearby': '%{place} + nearby',
+  'map.areaSuffix': '\u00a0area',
   'map.storiesAt': '%{place} · %{count} stories',
   'map.openStory': 'Open article: %{title}',
   'map.zoomIn': 'Zoom in',
