@@ -8,8 +8,8 @@ export const LARGEST_DISC = 34;
 export const discSizeFor = (count) => (count < 10 ? 24 : count < 100 ? 29 : LARGEST_DISC);
 export const BUBBLE = { fontSize: 12, lineHeight: 14, headerFontSize: 11, headerHeight: 16, padding: 5 };
 /** The widths that a headline's column may take, best first. */
-const TEXT_WIDTHS = [140, 100];
-const NARROWEST_TEXT = 100;
+const TEXT_WIDTHS = [140, 92];
+const NARROWEST_TEXT = 92;
 const MOST_LINES = 6;
 /** The padding and the border, on both sides. */
 const FRAME = 2 * (BUBBLE.padding + 1);
