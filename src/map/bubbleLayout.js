@@ -110,12 +110,12 @@ export function layOutBubbles(clustersAt, view, { previous = [], controls = [], 
   return spots.map((spot) => ({ cluster: spot.cluster, callout: spot.callout, parts: partsOf(spot) }));
 }
 
-/** A `layOutBubbles` that remembers its last result across pans, until the zoom or the set of stories changes. */
+/** A `layOutBubbles` that remembers its last result across pans, until the zoom, the stories or the controls change. */
 export function createSteadyLayout() {
   let last = { scene: null, bubbles: [] };
   return (clustersAt, view, options) => {
     const counts = clustersAt(zoomStepOf(view.zoom)).map(({ count }) => count);
-    const scene = `${view.zoom.toFixed(3)} ${counts}`;
+    const scene = JSON.stringify([view.zoom.toFixed(3), counts, options?.controls]);
     const previous = scene === last.scene ? last.bubbles : [];
     last = { scene, bubbles: layOutBubbles(clustersAt, view, { ...options, previous }) };
     return last.bubbles;

@@ -37,7 +37,7 @@ function toCluster(seed, points) {
     count += point.count;
     if (outranks(point.top, top)) top = point.top;
   }
-  return { key: seed.key, lat: seed.lat, lng: seed.lng, x: seed.x, y: seed.y, seed, points, count, top };
+  return { key: seed.key, lat: seed.lat, lng: seed.lng, x: seed.x, y: seed.y, points, count, top };
 }
 
 /**

@@ -38,6 +38,7 @@ export default function MapScreen({ navigation }) {
   const articles = useShownArticles();
   const [initialView] = useState(getMapView);
   const [choosingLayers, setChoosingLayers] = useState(false);
+  const [legendRect, setLegendRect] = useState(null);
   const closeLayers = useCallback(() => setChoosingLayers(false), []);
   const chosenLayers = useSetting('layers');
   const hasLayers = useFeature('layers');
@@ -58,8 +59,15 @@ export default function MapScreen({ navigation }) {
         <IconButton icon="search-outline" label={t('search.title')} onPress={() => navigation.navigate('Search')} />
       </TopBar>
       <OfflineBanner />
-      <NewsMap ref={map} articles={articles} initialView={initialView} overlay={overlay} onViewSettle={rememberMapView}>
-        <LayerLegend names={layers} />
+      <NewsMap
+        ref={map}
+        articles={articles}
+        initialView={initialView}
+        overlay={overlay}
+        covered={overlay && legendRect}
+        onViewSettle={rememberMapView}
+      >
+        {overlay && <LayerLegend names={layers} onCover={setLegendRect} />}
         {articles.every(({ lat }) => lat === null) && <EmptyMap hasUnplaced={articles.length > 0} />}
       </NewsMap>
       {choosingLayers && hasLayers && <LayersSheet onClose={closeLayers} />}

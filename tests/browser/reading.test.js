@@ -45,7 +45,7 @@ appTest(
     assert.deepEqual(await reader.camera(), camera);
 
     await reader.launch();
-    await reader.role('button', '1 story. Valencia: Floods hit Valencia').waitFor();
+    await reader.role('button', '1 story, Valencia: Floods hit Valencia').waitFor();
     assert.deepEqual(await reader.camera(), camera);
   },
 );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { describeError } from '../../i18n/describe';
 import { summarizeArticle, useHasAiKey } from '../../stores/ai';
@@ -9,6 +10,7 @@ import Card from '../base/Card';
 
 export default function AiSummary({ article }) {
   const t = useT();
+  const navigation = useNavigation();
   const allowed = useFeature('aiSummary');
   const hasKey = useHasAiKey();
   const [{ busy, text, error }, setRequest] = useState({});
@@ -33,6 +35,7 @@ export default function AiSummary({ article }) {
         {error ? describeError(t, error) : text}
       </AppText>
       {error && <Button kind="tinted" label={t('common.retry')} onPress={request} />}
+      {error && <Button kind="plain" label={t('ai.openSettings')} onPress={() => navigation.navigate('AiService')} />}
     </Card>
   );
 }

@@ -76,7 +76,7 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
   },
   picked: { backgroundColor: colors.tint },
   read: { fontWeight: '400' },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingRight: 32 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, paddingRight: 32 },
   place: { flexShrink: 1 },
   corner: { position: 'absolute', right: 16, bottom: 4 },
 }));

@@ -25,7 +25,7 @@ export default function Chip({ label, selected, leading, role, onPress }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: TOUCH_SIZE, maxWidth: '100%', paddingVertical: 4, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -40,7 +40,7 @@ function Count({ count, unread, fontSize, style, testID }) {
   );
 }
 
-function HeadlineCard({ count, unread, place, area, shape, textScale }) {
+function HeadlineCard({ count, unread, place, shape, textScale }) {
   const styles = useStyles();
   const fontSize = BUBBLE.headerFontSize * textScale;
   const headlineSize = { fontSize: BUBBLE.fontSize * textScale, lineHeight: BUBBLE.lineHeight * textScale };
@@ -48,14 +48,9 @@ function HeadlineCard({ count, unread, place, area, shape, textScale }) {
     <View testID="bubble" style={styles.card}>
       <View style={[styles.header, { height: BUBBLE.headerHeight * textScale }]}>
         <Count count={count} unread={unread} fontSize={fontSize} style={styles.pill} />
-        <View style={styles.places}>
-          <Text allowFontScaling={false} numberOfLines={1} style={[styles.place, { fontSize }]}>
-            {place}
-          </Text>
-          <Text allowFontScaling={false} numberOfLines={1} style={[styles.area, { fontSize }]}>
-            {area}
-          </Text>
-        </View>
+        <Text allowFontScaling={false} numberOfLines={1} style={[styles.place, { fontSize }]}>
+          {place}
+        </Text>
       </View>
       <Text
         allowFontScaling={false}
@@ -74,9 +69,9 @@ function Bubble({ bubble: { cluster, callout }, textScale, onPress }) {
   const styles = useStyles();
   const { count, top } = cluster;
   const unread = !top.read;
-  // The name is that of the place under the dot, though the top headline may be from elsewhere in the area.
-  const place = placeNameOf(cluster.seed.top, t.language);
-  const area = cluster.points.length > 1 ? t('map.areaSuffix') : '';
+  // Any one name over a headline from elsewhere in the cluster would read as a wrong pin.
+  const placeCount = cluster.points.length;
+  const place = placeCount > 1 ? t('map.inPlaces', { count: placeCount }) : placeNameOf(top, t.language);
   const extent = callout ? enclosing(callout.card, DOT) : DISC_TARGET;
   const frame = boxOf(extent);
   const discSize = discSizeFor(count);
@@ -86,19 +81,12 @@ function Bubble({ bubble: { cluster, callout }, textScale, onPress }) {
         {callout && <View style={[styles.stem, stemStyle(callout.tip, extent)]} />}
         {callout && <View style={[styles.dot, boxOf(DOT, extent)]} />}
         <Touchable
-          label={t(unread ? 'map.bubbleUnread' : 'map.bubble', { count, place: place + area, title: top.title })}
+          label={t(unread ? 'map.bubbleUnread' : 'map.bubble', { count, place, title: top.title })}
           onPress={() => onPress(cluster)}
           style={[styles.target, boxOf(callout?.card ?? DISC_TARGET, extent)]}
         >
           {callout ? (
-            <HeadlineCard
-              count={count}
-              unread={unread}
-              place={place}
-              area={area}
-              shape={callout.shape}
-              textScale={textScale}
-            />
+            <HeadlineCard count={count} unread={unread} place={place} shape={callout.shape} textScale={textScale} />
           ) : (
             <Count
               testID="bubble"
@@ -152,9 +140,7 @@ const useStyles = themedStyles(({ dark, colors, shadow }) => ({
     ...shadow,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  places: { flex: 1, flexDirection: 'row' },
-  area: { flexShrink: 0, color: colors.secondary },
-  place: { flexShrink: 1, fontWeight: '600', color: colors.primary },
+  place: { flex: 1, fontWeight: '600', color: colors.primary },
   unreadText: { color: colors.text },
   readText: { color: colors.secondary },
 }));

@@ -4,11 +4,12 @@ import { useT } from '../../stores/settings';
 import AppText from '../base/AppText';
 import Card from '../base/Card';
 
-export default function LayerLegend({ names }) {
+/** `onCover` gets the rectangle of the map that it hides. */
+export default function LayerLegend({ names, onCover }) {
   const t = useT();
-  if (names.length === 0) return null;
+  const report = ({ x, y, width, height }) => onCover({ left: x, top: y, right: x + width, bottom: y + height });
   return (
-    <Card testID="legend" style={styles.legend}>
+    <Card testID="legend" style={styles.legend} onLayout={({ nativeEvent }) => report(nativeEvent.layout)}>
       {names.map((name) => (
         <View key={name}>
           <AppText type="caption" strong maxFontSizeMultiplier={1.3}>

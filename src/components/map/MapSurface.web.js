@@ -26,6 +26,8 @@ export function MapMarker({ lng, lat, frame, children }) {
     marker.setLngLat([lng, lat]).addTo(map);
     // Only the bubble inside is a button, and only it takes clicks.
     marker.getElement().style.pointerEvents = 'none';
+    // As a layer of its own, it would blur whenever it came to rest between two pixels.
+    marker.getElement().style.willChange = 'auto';
     ['role', 'aria-label', 'tabindex'].forEach((name) => marker.getElement().removeAttribute(name));
     return () => marker.remove();
   }, [map, marker, lng, lat]);

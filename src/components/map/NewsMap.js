@@ -18,9 +18,9 @@ const LARGEST_TEXT_SCALE = 1.3;
 
 /**
  * Articles as bubbles on a map, with the sheet that a tap opens. `overlay` holds extra map layers, `children` are drawn
- * over the map, and the ref has `moveTo(camera)`.
+ * over the map, headlines keep out of the `covered` rectangle, and the ref has `moveTo(camera)`.
  */
-export default function NewsMap({ ref, articles, initialView, overlay, onViewSettle, children }) {
+export default function NewsMap({ ref, articles, initialView, overlay, covered, onViewSettle, children }) {
   const t = useT();
   const styles = useStyles();
   const theme = useTheme();
@@ -34,8 +34,12 @@ export default function NewsMap({ ref, articles, initialView, overlay, onViewSet
   const mapped = useDeferredValue(articles);
   const clustersAt = useMemo(() => indexClusters(mapped), [mapped]);
   const bubbles = useMemo(
-    () => layOut(clustersAt, view, { textScale, controls: [...MAP_ORNAMENTS, zoomButtonsRect(view)] }),
-    [layOut, clustersAt, view, textScale],
+    () =>
+      layOut(clustersAt, view, {
+        textScale,
+        controls: [...MAP_ORNAMENTS, zoomButtonsRect(view), covered].filter(Boolean),
+      }),
+    [layOut, clustersAt, view, textScale, covered],
   );
 
   const moveTo = useCallback((camera) => surface.current?.moveTo(camera, MOVE_MS), []);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { searchProviders } from '../../news/regionalSearch';
 import { runRegionalSearch, useLastSearch } from '../../stores/search';
 import { useSettingsStore, useT } from '../../stores/settings';
@@ -14,6 +14,7 @@ import TextField from '../forms/TextField';
 import useForm from '../forms/useForm';
 import SearchResults from './SearchResults';
 
+const DATE_WIDTH = 125;
 const DAY_INPUT = { ...VERBATIM, keyboardType: 'numbers-and-punctuation' };
 
 /** The form and its results take turns, since a phone has no room for both. */
@@ -21,6 +22,7 @@ export default function RegionalSearch() {
   const t = useT();
   const navigation = useNavigation();
   const settings = useSettingsStore((state) => state.settings);
+  const { fontScale } = useWindowDimensions();
   const last = useLastSearch();
   const [showsForm, setShowsForm] = useState(true);
   const form = useForm(
@@ -70,7 +72,7 @@ export default function RegionalSearch() {
                 key={name}
                 label={t(`search.${name}`)}
                 placeholder={t('search.dayFormat')}
-                style={styles.date}
+                style={[styles.date, { minWidth: DATE_WIDTH * fontScale }]}
                 {...DAY_INPUT}
                 {...form.field(name)}
               />
@@ -90,4 +92,4 @@ export default function RegionalSearch() {
   );
 }
 
-const styles = StyleSheet.create({ dates: { flexDirection: 'row', gap: 12 }, date: { flex: 1 } });
+const styles = StyleSheet.create({ dates: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 }, date: { flex: 1 } });

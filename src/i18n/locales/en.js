@@ -48,12 +48,12 @@ export default {
   'empty.editFilters': 'Edit filters',
   'empty.nonePlaced': 'None of these headlines names a place. They are in the List, under Unplaced.',
 
-  'map.bubble': { one: '1 story. %{place}: %{title}', other: '%{count} stories. %{place}: %{title}' },
+  'map.bubble': { one: '1 story, %{place}: %{title}', other: '%{count} stories, %{place}: %{title}' },
   'map.bubbleUnread': {
-    one: '1 story, unread. %{place}: %{title}',
-    other: '%{count} stories, with unread. %{place}: %{title}',
+    one: '1 unread story, %{place}: %{title}',
+    other: '%{count} stories with unread, %{place}: %{title}',
   },
-  'map.areaSuffix': '\u00a0area',
+  'map.inPlaces': 'in %{count} places',
   'map.storiesAt': '%{place} · %{count} stories',
   'map.openStory': 'Open article: %{title}',
   'map.zoomIn': 'Zoom in',
@@ -264,6 +264,7 @@ export default {
   'ai.note':
     'An AI summary sends only the article’s title and summary to this service. The service may charge you for each one.',
   'ai.summary': 'AI summary',
+  'ai.openSettings': 'AI settings',
   'ai.endpoint': 'Endpoint',
   'ai.endpointHint': 'The base address of an OpenAI-compatible service.',
   'ai.model': 'Model',
