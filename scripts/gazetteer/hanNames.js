@@ -1,5 +1,5 @@
 // Decides how far each Chinese name can be trusted, and picks the ordinary words that can overlap a name.
-import { TRUST } from '../../src/placement/trust.js';
+import { TRUST, WELL_KNOWN } from '../../src/placement/trust.js';
 import { toSimplified } from '../../src/utils/hanScript.js';
 import { groupByKey, indexValue } from './places.js';
 import { packagePath, readRows } from './sources.js';
@@ -13,6 +13,8 @@ const PLACE_TAG = 'ns';
 const PERSON_OR_IDIOM_TAG = /^(nr|nrt|nrfg|i|l)$/;
 const DERIVED_ENDING = /[人队语文籍式裔军府城港站岛省市县区州]$/;
 const COUNTY_PROMINENCE = 5.8;
+/** The prominence of a city that the world's news names without explaining. */
+const MAJOR = 6.9;
 const EVERYDAY_WORD_COUNT = 60;
 const COMMON_WORD_COUNT = 25;
 
@@ -48,41 +50,55 @@ function prominenceUnder(place, key) {
   return place.prominence + (isOfficial(place, key) ? 1 : 0) - (isSideName ? 2 : 0);
 }
 
-function trustOf(key, place, word, isPersonName) {
-  if (place.kind === 'country') return TRUST.sure;
-  const prominence = prominenceUnder(place, key);
+/** For places in China, Japan and Korea, whose names are made of meaningful characters. */
+function trustOfNativeName(key, place, word, prominence) {
   const isPlaceWord = word?.tag === PLACE_TAG;
   const isOtherWord = word && !isPlaceWord && word.count >= 10;
+  const isCounty = place.countyNames?.includes(key);
+  if (isOtherWord && word.count >= EVERYDAY_WORD_COUNT && !/^n[rz]/.test(word.tag) && prominence < MAJOR)
+    return TRUST.qualified;
+  // Short Japanese names are mostly surnames too.
+  if (place.country === 'JP' && place.kind === 'city' && key.length === 2 && prominence < 7.2) return TRUST.cued;
+  if (isCounty && !place.nameZh.startsWith(key))
+    return key.length > 2 && !key.endsWith('区') ? TRUST.plain : TRUST.cued;
+  if (prominence >= MAJOR && isPlaceWord) return TRUST.sure;
+  // The word list takes many a major place, such as 名古屋, for a person or a thing.
+  if (prominence >= MAJOR && !/(?:区|街道)$/.test(key)) return key.length > 2 ? TRUST.plain : TRUST.cued;
+  if (isOtherWord || /[区镇乡村道]$/.test(key)) return isCounty ? TRUST.cued : TRUST.qualified;
+  if (prominence >= 6 && (isPlaceWord || key.length > 2)) return TRUST.plain;
+  return prominence >= 4.4 ? TRUST.cued : TRUST.qualified;
+}
+
+/** The shorter a transliteration, the likelier that it is a word, a person, or part of either. */
+function trustOfTransliteration(key, place, word, prominence) {
+  const isPlaceWord = word?.tag === PLACE_TAG;
+  const isPerson = word && /^nr/.test(word.tag);
+  const needed = { 2: 7.6, 3: 6.4, 4: 5.6 }[key.length] ?? 0;
+  const bar = needed + (isPlaceWord ? -0.4 : 0) + (isPerson ? 0.7 : 0) + (key.length === 2 && !isPlaceWord ? 0.6 : 0);
+  if (prominence >= bar) return prominence >= WELL_KNOWN ? TRUST.sure : TRUST.plain;
+  // The word list tags most short foreign names as people, 柏林 among them, so fame has the last word.
+  const isEverydayWord = word && !isPlaceWord && !isPerson && word.count >= EVERYDAY_WORD_COUNT;
+  if (prominence >= MAJOR && place.nameZh.startsWith(key) && !isEverydayWord)
+    return prominence >= WELL_KNOWN && place.kind === 'city' ? TRUST.plain : TRUST.cued;
+  return key.length > 2 && prominence >= 5 ? TRUST.cued : TRUST.qualified;
+}
+
+function trustOf(key, place, word, isPersonName) {
   // The few of these that are also everyday words are listed in src/data/placement/doubtfulNames.js.
-  if (isOfficial(place, key)) return TRUST.sure;
+  if (place.kind === 'country' || isOfficial(place, key)) return TRUST.sure;
+  const prominence = prominenceUnder(place, key);
   if (GENERIC_NAME.test(key) && !place.countyNames?.includes(key)) return TRUST.qualified;
   if (key.length > 2 && /[市县省州府郡邦]$/.test(key)) return prominence >= 4.4 ? TRUST.plain : TRUST.cued;
-  if (HAN_COUNTRIES.has(place.country)) {
-    if (isOtherWord && word.count >= EVERYDAY_WORD_COUNT && !/^n[rz]/.test(word.tag) && prominence < 7)
-      return TRUST.qualified;
-    // Short Japanese names are mostly surnames too.
-    if (place.country === 'JP' && place.kind === 'city' && key.length === 2 && prominence < 7.2) return TRUST.cued;
-    if (place.countyNames?.includes(key) && !place.nameZh.startsWith(key))
-      return key.length > 2 && !key.endsWith('区') ? TRUST.plain : TRUST.cued;
-    if (prominence >= 7 && isPlaceWord) return TRUST.sure;
-    if (isOtherWord || /[区镇乡村道]$/.test(key))
-      return place.countyNames?.includes(key) ? TRUST.cued : TRUST.qualified;
-    if (prominence >= 6 && (isPlaceWord || key.length > 2)) return TRUST.plain;
-    return prominence >= 4.4 ? TRUST.cued : TRUST.qualified;
-  }
-  if (isPersonName(place.name) && place.kind === 'city' && prominence < 7.8)
+  if (HAN_COUNTRIES.has(place.country)) return trustOfNativeName(key, place, word, prominence);
+  const isKnownAsPlace = word?.tag === PLACE_TAG && key.length > 3 && prominence >= MAJOR;
+  if (isPersonName(place.name) && place.kind === 'city' && prominence < 7.8 && !isKnownAsPlace)
     return prominence >= 6 ? TRUST.cued : TRUST.qualified;
-  // The shorter a transliteration, the likelier that it is a word, a person, or part of either.
-  const needed = { 2: 7.6, 3: 6.4, 4: 5.6 }[key.length] ?? 0;
-  const isPerson = word && /^nr/.test(word.tag);
-  const bar = needed + (isPlaceWord ? -0.4 : 0) + (isPerson ? 0.7 : 0) + (key.length === 2 && !isPlaceWord ? 0.6 : 0);
-  if (prominence >= bar) return prominence >= 7.6 ? TRUST.sure : TRUST.plain;
-  return key.length > 2 && prominence >= 5 ? TRUST.cued : TRUST.qualified;
+  return trustOfTransliteration(key, place, word, prominence);
 }
 
 // Towns called 联合 (Union) and 马克思 (Marks) would never be what the text means.
 function isTakenByWord(place, key, word) {
-  if (!word || word.count < 200 || /^(ns|nz)/.test(word.tag) || place.prominence >= 7.6) return false;
+  if (!word || word.count < 200 || /^(ns|nz)/.test(word.tag) || place.prominence >= WELL_KNOWN) return false;
   if (isOfficial(place, key) || place.countyNames?.includes(key)) return false;
   return !word.tag.startsWith('nr') || place.prominence < 6.5;
 }

@@ -44,8 +44,9 @@ function setsScene({ field, start, end }, fields) {
   );
 }
 
-// 美韩 before a name is the subject of a clause, not an address.
-const canQualify = ({ role, key }) => role === ROLE.name || (role === ROLE.alias && !hasHan(key));
+// 美韩 before a name is the subject of a clause, not an address. And 中国 comes before any noun, hundreds of which are
+// also counties: 中国资源, 中国合作.
+const canQualify = ({ role, key }) => (role === ROLE.name ? key !== '中国' : role === ROLE.alias && !hasHan(key));
 
 export function supportFrom(witness, place, beside, fields) {
   // A witness may itself be shared ("Athens, Georgia"). Far from the name, only its likeliest sense counts.

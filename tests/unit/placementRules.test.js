@@ -31,6 +31,17 @@ test('a country or a region in the title is medium, whatever the summary names',
   assert.equal(pin('Texas passes a budget'), 'Texas medium');
 });
 
+test('中国 before an everyday word does not make it the county of that name', () => {
+  for (const word of ['资源', '合作', '公安', '和平']) assert.equal(pin(`中国${word}问题引发关注`), 'China medium');
+  assert.equal(pin('广西资源发生山洪'), 'Ziyuan high');
+});
+
+test('在 makes a famous foreign name a city, even where it starts like 在京', () => {
+  assert.equal(pin('数千人在汉堡游行'), 'Hamburg high');
+  assert.equal(pin('红叶节在京都开幕'), 'Kyoto high');
+  assert.equal(pin('论坛在京举行'), 'Beijing high');
+});
+
 test('a match only in the summary is low, and no match is none', () => {
   assert.equal(pin('Trains stop', 'A quake shook Osaka.'), 'Osaka low');
   assert.deepEqual(placeHeadline({ title: 'Trains stop', summary: 'A signal failed.' }), UNPLACED);

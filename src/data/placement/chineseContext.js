@@ -1,9 +1,10 @@
 // Chinese words that tell whether a name beside them is a place. Write them in Simplified characters.
 
-// After a name, these make it an outlet, a time zone, a language, a dish or a pact.
+// After a name, these make it an outlet, a time zone, a language, a dish, a pact, a title or a ship.
 export const NAME_ENDINGS = `
 时间, 时报, 日报, 晚报, 早报, 邮报, 晨报, 商报, 快报, 周刊, 周报, 新闻网, 新闻社, 之音, 之声, 卫视, 经济新闻, 先驱报, 论坛报, 青年报
 有线电视, 广播公司, 杂志, 公约, 协定, 协议书, 议定书, 综合征, 症候群, 烤鸭, 拉面, 炒饭, 料理, 牛肉面, 犬, 语(?![音言气])
+公爵, 伯爵, 号(?![召称码令]), 舰(?![队艇船机载只])
 `;
 
 // Before or after a doubtful name, these make it a place.

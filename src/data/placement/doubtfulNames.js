@@ -6,6 +6,7 @@ Cairns, Mackay, Blackburn, Hastings, Preston, Dayton, Barrie, Markham, Wakefield
 Irvine, Redding, Torrance, Stockton, Modesto, Livermore, Greeley, Tallahassee, Ogden, Fargo, Paterson, Reno, Cheyenne, Waco
 Killeen, Billings, Lowell, Salinas, Dudley, Crawley, Slough, Napier, Sevilla, Gent, Perm, Fez, Koln, Nurnberg
 Berkeley, Kobe, Cayenne, Munster, Winston-Salem, Tarawa, Avarua, Hagatna, Ngerulmud, Oryol, Erode, Santo Andre
+海法, 掸邦, 怡保, 坎昆
 `;
 
 // These count only with a cue such as "in" or 市, or when the story names their region.
@@ -22,7 +23,7 @@ Antioch, Elgin, Livingston, Ponce, Trujillo, Marlborough, Humboldt, Versailles, 
 汉堡, 康城, 金边, 新山, 马赛, 里加, 科隆, 加来, 伯恩, 尼斯, 伯斯, 拉法, 德里, 西港, 千叶, 大马, 沙地, 长岛, 九龙, 狮子山
 Matsuyama, Pushkin, Westfield, Coachella, Bergen, Nelson, Carson, Meridian
 Bellingham, Kawasaki, Hitachi, Marburg
-川崎, 山口, 石川, 宫崎, 维多利亚, 亚历山大, 夏洛特, 杰克逊, 永康
+川崎, 山口, 石川, 宫崎, 维多利亚, 亚历山大, 夏洛特, 杰克逊, 永康, 万象
 Elon, Prince George, Prince Albert, Prince Rupert, Webb, Drexel, Yamato
 Queens, Boulder
 `;

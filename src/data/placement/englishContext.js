@@ -46,10 +46,11 @@ Hawks, Hornets, Penguins, Flyers, Capitals, Commanders, Indians, Maple, Scorcher
 Convention, Conventions, Protocol, Agreement, Accord, Accords, Treaty, Declaration, Prize, Award, Awards, Consensus
 `;
 
-// Before a name, these make it a storm, a ship or another place.
+// Before a name, these make it a storm, a ship, a car, a club or another place.
 export const NAME_OPENINGS = `
 Hurricane, Storm, Typhoon, Cyclone, USS, HMS, HMAS, INS, MV, Lake, Fort, Little, Operation, Hotel, Cafe, Radio
 Real, Inter, Bayern, Borussia, Atletico, Athletic, Sporting, Dynamo, Shakhtar, Olympique, Racing, Eintracht, AC, FC, RB
+Chevrolet, Chevy, Dodge, Buick, GMC
 `;
 
 // The same, with "of" between: Times of India, Duke of York.

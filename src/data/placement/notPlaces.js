@@ -82,5 +82,7 @@ Mediterranean diet, Portland cement, Oxford comma, Bristol stool, Glasgow coma, 
 哈萨克族, 塔吉克族, 朝鲜蓟, 巴西莓, 巴西龟, 海南鸡饭, 上海合作组织, 哥伦比亚大学, 西尼罗, 英文, 英语, 日文, 日语, 韩文, 韩语, 德文, 德语, 法文, 法语
 俄语, 俄文, 泰语, 美元, 美金, 英镑, 港元, 港币, 韩元, 澳元, 加元, 泰铢, 美式, 英式, 日式, 法式, 美食, 美照, 美景, 美女, 美妆, 美学, 美容, 美感
 韩国瑜, 台积电, 台风, 乌龙, 德比, 日前, 日间, 日均, 日增, 日薪, 港口, 港区, 英雄, 泰勒, 平台, 舞台, 电台, 电视台, 柜台, 站台, 登台, 上台, 下台, 出台
-全日, 陆军, 陆空, 陆续, 施加, 伊波拉, 中核, 大西洋, 太平洋, 北极, 滨海, 林肯号, 杜勒斯
+全日, 陆军, 陆空, 陆续, 施加, 伊波拉, 中核, 大西洋, 太平洋, 北极, 滨海, 杜勒斯
+包头巾, 龙井茶, 种植园, 彩虹, 喷泉, 林地, 河谷, 海滨, 荷马, 都城, 万象更新, 包罗万象, 森罗万象, Pushkin Museum, Windows NT, Argentine tango
+Toyota Tacoma, Toyota Sienna, Hyundai Tucson, Hyundai Santa Fe, Hyundai Kona, Kia Rio, Kia Sedona, Kia Telluride, Seat Ibiza
 `;

@@ -59,7 +59,9 @@ function needsOfDoubtfulName(text, { entry, start, end }) {
   const length = end - start;
   const isCued =
     cueAfter.test(text.slice(end, end + LONGEST_CUE)) ||
-    cueBefore.test(text.slice(Math.max(0, start - LONGEST_CUE), start));
+    cueBefore.test(text.slice(Math.max(0, start - LONGEST_CUE), start)) ||
+    // 在 comes before any noun, so it settles only a famous foreign name: 在汉堡, but not 在朝阳下.
+    (text[start - 1] === '在' && country !== 'CN' && prominence >= WELL_KNOWN);
   if (entry.trust === TRUST.qualified) {
     if (isCued) return length > 2 && !NATIVE_NAMES.has(country) ? NEEDS.country : NEEDS.region;
     return length > 2 ? NEEDS.region : NEEDS.qualifier;
@@ -113,6 +115,13 @@ function longestMatchAt(text, start) {
   return null;
 }
 
+/** 在京 stands for Beijing, but not in 在京都. */
+function endsInsideName(text, { entry, end }) {
+  if (entry.role !== ROLE.alias) return false;
+  const next = longestMatchAt(text, end - 1)?.entry;
+  return next?.role === ROLE.name && next.trust >= TRUST.plain;
+}
+
 export function findHanMentions(source) {
   const text = toSimplified(source);
   const starts = hanNameStarts();
@@ -121,7 +130,7 @@ export function findHanMentions(source) {
   for (let at = 0; at < text.length - 1; at++) {
     if (starts[pairSlot(text.charCodeAt(at), text.charCodeAt(at + 1))] === 0) continue;
     const match = longestMatchAt(text, at);
-    if (!match) continue;
+    if (!match || endsInsideName(text, match)) continue;
     const needs = needsOf(text, match);
     if (needs !== NEEDS.never) {
       const mention = createMention(match.entry, at, match.end, needs);
