@@ -8,7 +8,7 @@ import { BUILD_ROOT, PROJECT_ROOT } from './paths.js';
 const WEB_BUILDS = path.join(BUILD_ROOT, 'web');
 const INPUT_FOLDERS = ['src', 'assets', 'public'];
 const INPUT_ROOT_FILES =
-  /^(App\.js|index\.js|(app|babel|metro)\.config\.c?js|package(-lock)?\.json|npm-shrinkwrap\.json|\.env.*)$/;
+  /^(App\.js|index\.js|(app|babel|metro)\.config\.c?js|package\.json|npm-shrinkwrap\.json|\.env.*)$/;
 // An older build may still be behind a running server, so it stays until a week after its last use.
 const KEEP_UNUSED_MS = 7 * 24 * 60 * 60 * 1000;
 

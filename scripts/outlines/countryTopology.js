@@ -1,4 +1,3 @@
-/* eslint import/no-unresolved: off -- this folder's packages are installed only when `npm run outlines` runs */
 import { createRequire } from 'node:module';
 import { geoArea, geoEquirectangular } from 'd3-geo';
 import { geoProject } from 'd3-geo-projection';

@@ -75,14 +75,6 @@ function htmlToText(html, isHeadline) {
 
 const tidyLine = (text) => (UNTIDY.test(text) ? text.replace(INVISIBLE, '').replace(/\s+/g, ' ') : text).trim();
 
-/** Cuts text to `maxLength` with an ellipsis, at a space if one is near and never inside a character. */
-export function cutAtWord(text, maxLength) {
-  if (text.length <= maxLength) return text;
-  const head = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
-  const lastSpace = head.lastIndexOf(' ');
-  return `${(lastSpace > maxLength - 20 ? head.slice(0, lastSpace) : head).trimEnd()}…`;
-}
-
 /** A title as one line of plain text. With `isLiteral`, whatever looks like a tag is kept. */
 export const plainHeadline = (html, { isLiteral = false } = {}) =>
   tidyLine(isLiteral ? decodeEntities(html) : htmlToText(html, true));

@@ -1,8 +1,9 @@
+import { cutAtWord } from '../utils/text.js';
 import { readDate } from './dates.js';
 import { MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH } from './limits.js';
 import { cleanLink, resolveLink } from './links.js';
 import { firstValue } from './pieceParser.js';
-import { cutAtWord, plainHeadline, plainParagraphs } from './plainText.js';
+import { plainHeadline, plainParagraphs } from './plainText.js';
 
 // Where each value may be, best first. "any:" is any prefix, for the extensions whose prefix varies (atom:, a10:).
 const TITLE = ['title', 'dc:title', 'atom:title'];

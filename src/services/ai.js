@@ -1,7 +1,7 @@
 // Summaries from the user's own AI service, in the OpenAI-compatible chat format.
-import { cutAtWord } from '../feeds/plainText.js';
 import { checkAddress, trimPasted, withPathEnding } from '../utils/address.js';
 import { Failure } from '../utils/Failure.js';
+import { cutAtWord } from '../utils/text.js';
 import { isRedirect, isSuccess, jsonOf, request } from './http.js';
 
 const TIMEOUT_MS = 20_000;

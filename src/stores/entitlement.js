@@ -9,8 +9,7 @@ const stateFor = (cache) => entitlementAt(cache, Date.now());
 /** `{ tier, source, expiresAt }` */
 export const useEntitlementStore = create(() => stateFor(null));
 
-export const useTier = () => useEntitlementStore((state) => state.tier);
-export const useFeature = (feature) => tierHas(useTier(), feature);
+export const useFeature = (feature) => useEntitlementStore(({ tier }) => tierHas(tier, feature));
 export const getTier = () => useEntitlementStore.getState().tier;
 
 export async function checkEntitlement() {

@@ -14,3 +14,14 @@ export function shorten(text, limit) {
   }
   return text;
 }
+
+/**
+ * Bounds what is stored, so it counts code units: one character as a reader counts it can be any size.
+ * Cuts with an ellipsis, at a space if one is near, and never inside a surrogate pair.
+ */
+export function cutAtWord(text, maxLength) {
+  if (text.length <= maxLength) return text;
+  const head = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
+  const lastSpace = head.lastIndexOf(' ');
+  return `${(lastSpace > maxLength - 20 ? head.slice(0, lastSpace) : head).trimEnd()}…`;
+}

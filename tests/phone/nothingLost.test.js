@@ -128,6 +128,26 @@ describe('at the cap', () => {
     expect([total(), app.getStoredArticles().length]).toEqual([5000, 5000]);
   });
 
+  test('feeds that land during a write share the next one, keep a common story once, and end at the cap', async () => {
+    const shared = { title: 'Shared', url: 'https://news.example/shared' };
+    publish('wire', { items: reports(5000, 10) });
+    for (const id of ['second', 'third']) publish(id, { items: [{ title: `From ${id}` }, shared], delayMs: 100 });
+    app = await startWithoutScreens();
+    const statements = [];
+    beforeNext(/INSERT INTO articles/, async () => {
+      await new Promise((resolve) => setTimeout(resolve, 1500));
+      device.beforeStatement = (sql) => statements.push(sql);
+    });
+    expect(await refreshLater(app)).toMatchObject({ attempted: 3, saved: 13 });
+    expect(statements.filter((sql) => /^COMMIT/.test(sql)).length).toBeLessThan(3);
+    expect([total(), storedTitles("title = 'Shared'").length, isStored(12), isStored(13)]).toEqual([
+      5000,
+      1,
+      false,
+      true,
+    ]);
+  });
+
   test('an article starred just as it is pruned survives', async () => {
     const oldest = await held(app, 'Report 0');
     publish('wire', { items: reports(5000, 1) });

@@ -1,9 +1,10 @@
 import { readDate } from '../../feeds/dates.js';
 import { MAX_FIELD_LENGTH, MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH } from '../../feeds/limits.js';
 import { cleanLink, storyKey } from '../../feeds/links.js';
-import { cutAtWord, plainHeadline } from '../../feeds/plainText.js';
+import { plainHeadline } from '../../feeds/plainText.js';
 import { checkAddress, withPathEnding } from '../../utils/address.js';
 import { Failure } from '../../utils/Failure.js';
+import { cutAtWord } from '../../utils/text.js';
 import { pace } from '../../utils/pace.js';
 import { isSuccess, jsonOf, request } from '../http.js';
 
