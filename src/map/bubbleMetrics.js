@@ -52,11 +52,20 @@ function wrap(runs, room) {
   return { lines, longest };
 }
 
+/** Wraps in as few lines as `room` allows, evened out if that takes no more: it saves room and avoids a lone last word. */
+function wrapEvenly(runs, room) {
+  const loose = wrap(runs, room);
+  const length = runs.reduce((sum, { width, gap }) => sum + width + gap, 0);
+  const evenRoom = Math.max(NARROWEST_TEXT / BUBBLE.fontSize, length / loose.lines + 1);
+  const even = evenRoom < loose.longest && wrap(runs, evenRoom);
+  return even?.lines === loose.lines ? even : loose;
+}
+
 function measure(title, textScale) {
   const headline = shorten(title, HEADLINE_LENGTH);
   const runs = measureRuns(headline);
   const em = BUBBLE.fontSize * textScale;
-  const shapes = TEXT_WIDTHS.map((textWidth) => wrap(runs, textWidth / BUBBLE.fontSize))
+  const shapes = TEXT_WIDTHS.map((textWidth) => wrapEvenly(runs, textWidth / BUBBLE.fontSize))
     .filter(({ lines }, index) => index === 0 || lines <= MOST_LINES)
     .map(({ lines, longest }) => ({
       headline,

@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue, useImperativeHandle, useMemo, useRef, us
 import { useWindowDimensions, View } from 'react-native';
 import { createSteadyLayout } from '../../map/bubbleLayout';
 import { cameraThatSplits } from '../../map/cameras';
-import { articlesOf, indexClusters } from '../../map/clusters';
+import { indexClusters } from '../../map/clusters';
 import { useT } from '../../stores/settings';
 import EmptyState from '../base/EmptyState';
 import { themedStyles, useTheme } from '../base/theming';
@@ -28,7 +28,7 @@ export default function NewsMap({ ref, articles, initialView, overlay, covered, 
   const surface = useRef(null);
   const { view, onCameraChange, onLayout } = useTrackedView(initialView, onViewSettle);
   const [layOut] = useState(createSteadyLayout);
-  const [openIds, setOpenIds] = useState(null);
+  const [opened, setOpened] = useState(null);
 
   // A mark shows where it was tapped first, and on the bubbles after.
   const mapped = useDeferredValue(articles);
@@ -44,14 +44,15 @@ export default function NewsMap({ ref, articles, initialView, overlay, covered, 
 
   const moveTo = useCallback((camera) => surface.current?.moveTo(camera, MOVE_MS), []);
   useImperativeHandle(ref, () => ({ moveTo }), [moveTo]);
-  const closeSheet = useCallback(() => setOpenIds(null), []);
+  const closeSheet = useCallback(() => setOpened(null), []);
+  // A bubble holds on to the handler that it was mounted with, so this one must not be remade around each article list.
   const openCluster = useCallback(
     (cluster) => {
       const closer = cameraThatSplits(cluster);
       if (closer) moveTo(closer);
-      setOpenIds(closer ? null : new Set(articlesOf(cluster, mapped).map(({ id }) => id)));
+      setOpened(closer ? null : cluster);
     },
-    [moveTo, mapped],
+    [moveTo],
   );
 
   if (!CAN_DRAW_MAP) return <EmptyState icon="map-outline" title={t('map.noTokenTitle')} message={t('map.noToken')} />;
@@ -73,7 +74,9 @@ export default function NewsMap({ ref, articles, initialView, overlay, covered, 
       </MapSurface>
       <ZoomButtons onZoomBy={(change) => moveTo({ ...view, zoom: view.zoom + change })} />
       {children}
-      {openIds && <StoriesSheet ids={openIds} articles={articles} onClose={closeSheet} />}
+      {opened && (
+        <StoriesSheet key={`${opened.key} ${opened.count}`} cluster={opened} articles={articles} onClose={closeSheet} />
+      )}
     </View>
   );
 }

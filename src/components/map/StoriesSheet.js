@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { describePlace } from '../../i18n/describe';
+import { articlesOf } from '../../map/clusters';
 import { useT } from '../../stores/settings';
 import ArticleList from '../articles/ArticleList';
 import Byline from '../articles/Byline';
@@ -42,9 +43,10 @@ function Preview({ article, onClose }) {
   );
 }
 
-/** The stories of a tapped bubble: a preview for one, a list for more. `ids` picks them out of `articles`. */
-export default function StoriesSheet({ ids, articles, onClose }) {
+/** The stories of a tapped bubble: a preview for one, a list for more. A refresh adds none under the reader's finger. */
+export default function StoriesSheet({ cluster, articles, onClose }) {
   const t = useT();
+  const [ids] = useState(() => new Set(articlesOf(cluster, articles).map(({ id }) => id)));
   const stories = useMemo(() => articles.filter(({ id }) => ids.has(id)), [articles, ids]);
   if (stories.length === 0) return null;
   if (stories.length === 1) return <Preview article={stories[0]} onClose={onClose} />;

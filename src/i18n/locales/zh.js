@@ -47,7 +47,7 @@ export default {
 
   'map.bubble': '%{count} 条新闻。%{place}：%{title}',
   'map.bubbleUnread': '%{count} 条新闻，有未读。%{place}：%{title}',
-  'map.inPlaces': '来自 %{count} 个地点',
+  'map.inPlaces': '来自 %{count} 地',
   'map.storiesAt': '%{place} · %{count} 条新闻',
   'map.openStory': '打开文章：%{title}',
   'map.zoomIn': '放大',
