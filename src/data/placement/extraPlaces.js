@@ -51,6 +51,7 @@ Hehuanshan | 合欢山 | region | Nantou, TW | 24.14, 121.27 | 0
 Xiong'an | 雄安 | city | Hebei, CN | 39.05, 115.9 | 1300000 | 雄安新区
 Pudong | 浦东 | city | Shanghai, CN | 31.22, 121.54 | 5700000
 Boao | 博鳌 | city | Hainan, CN | 19.16, 110.58 | 30000
+Ruili | 瑞丽 | city | Yunnan, CN | 24.01, 97.85 | 270000 | 瑞丽市
 Greater Bay Area | 粤港澳大湾区 | region | CN | 22.7, 113.6 | 86000000 | 大湾区, 粤港澳, Pearl River Delta, 珠三角
 Yangtze River Delta | 长三角 | region | CN | 31.3, 120.3 | 150000000
 Kowloon | 九龙 | city | Hong Kong, HK | 22.32, 114.18 | 2200000
