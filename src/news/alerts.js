@@ -4,9 +4,10 @@ import { notify, readPermission } from '../services/notifications';
 import { loadUnreadArrivals } from '../storage/articles';
 import { loadRecords, patchRecord } from '../storage/records';
 import { loadSettings } from '../storage/settings';
+import { createQueue } from '../utils/queue';
 import { reviewRule } from './alertRules';
 
-let lastCheck = Promise.resolve();
+const enqueue = createQueue();
 
 async function check() {
   const rules = (await loadRecords('alertRules')).filter(({ enabled }) => enabled);
@@ -32,7 +33,4 @@ async function check() {
 }
 
 /** Sends what the rules have matched since their last notification. Checks take turns, or two could both send. */
-export function checkAlerts() {
-  lastCheck = lastCheck.then(check, check);
-  return lastCheck;
-}
+export const checkAlerts = () => enqueue(check);

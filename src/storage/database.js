@@ -1,10 +1,11 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { environment } from '../config/environment';
 import { Failure } from '../utils/Failure';
+import { createQueue } from '../utils/queue';
 import { MIGRATIONS } from './migrations';
 
 let connection;
-let queue = Promise.resolve();
+const enqueue = createQueue();
 
 async function transact(db, work) {
   await db.execAsync('BEGIN IMMEDIATE');
@@ -38,12 +39,10 @@ const reportAs = (code) => (error) => {
 
 /** Runs `work(db)` once all earlier work is done: there is one connection, and its transactions cannot overlap. */
 export function withDatabase(work) {
-  const result = queue.then(async () => {
+  return enqueue(async () => {
     connection ??= await open().catch(reportAs('databaseOpen'));
     return work(connection).catch(reportAs('storage'));
   });
-  queue = result.catch(() => {});
-  return result;
 }
 
 export const inTransaction = (work) => withDatabase((db) => transact(db, work));

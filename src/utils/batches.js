@@ -1,19 +1,20 @@
+import { createQueue } from './queue.js';
+
 /**
  * Returns a function that takes one item and resolves with its result. `work(items, isFollowed)` returns a result for
  * each, and runs one batch at a time: items that come meanwhile wait for the next, and `isFollowed()` says if any do.
  */
 export function inBatches(work) {
   let gathering = null;
-  let previous = Promise.resolve();
+  const enqueue = createQueue();
   return async (item) => {
     if (!gathering) {
       const items = [];
-      const results = previous.then(() => {
+      const results = enqueue(() => {
         gathering = null;
         return work(items, () => gathering !== null);
       });
       gathering = { items, results };
-      previous = results.catch(() => {});
     }
     const index = gathering.items.push(item) - 1;
     return (await gathering.results)[index];
