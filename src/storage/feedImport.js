@@ -20,6 +20,7 @@ const PRUNED_MEMORY_MS = 30 * DAY;
  * `{ sourceId, isSourceEnabled, title, summary, updatedAt }`.
  */
 export async function loadKnownStories(ids) {
+  if (ids.length === 0) return new Map();
   const list = JSON.stringify(ids);
   const known = await withDatabase((db) =>
     selectJson(
@@ -84,7 +85,7 @@ export function importFeeds(imports, { now, isFollowed }) {
       db,
       withNews.flatMap(({ articles }) => articles),
     );
-    await forgetPruned(db, withNews, now);
+    if (withNews.length > 0) await forgetPruned(db, withNews, now);
     return { stored, removedIds: isFollowed() ? [] : await prune(db, now) };
   });
 }
