@@ -57,8 +57,9 @@ function wrapEvenly(runs, room) {
   const loose = wrap(runs, room);
   const length = runs.reduce((sum, { width, gap }) => sum + width + gap, 0);
   const evenRoom = Math.max(NARROWEST_TEXT / BUBBLE.fontSize, length / loose.lines + 1);
-  const even = evenRoom < loose.longest && wrap(runs, evenRoom);
-  return even?.lines === loose.lines ? even : loose;
+  if (evenRoom >= loose.longest) return loose;
+  const even = wrap(runs, evenRoom);
+  return even.lines === loose.lines ? even : loose;
 }
 
 function measure(title, textScale) {

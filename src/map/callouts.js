@@ -3,7 +3,7 @@ import { overlaps, squareOf } from './rects.js';
 
 export const DOT_RADIUS = 5;
 export const STEM_WIDTH = 2;
-const DOT = squareOf(DOT_RADIUS);
+export const DOT = squareOf(DOT_RADIUS);
 const GAP = 3;
 const SHORTEST_STEM = 10;
 /** The stem meets the card at least this far from its rounded corners. */
@@ -92,8 +92,8 @@ const isClear = (rects, obstacles) => rects.every((rect) => !obstacles.some((obs
 
 /**
  * The best place for a card in one of `shapes` (best first), inside `view` and clear of `obstacles`. The stem may be
- * `reach.longest` long and end `reach.sway` off its axis. Returns `{ shape, card, tip, parts }`, with `tip` where the stem meets the card and `parts`
- * the rectangles that cover it all, or null if there is no room.
+ * `reach.longest` long and end `reach.sway` off its axis. Returns `{ shape, card, tip, parts }`, with `tip` where the
+ * stem meets the card and `parts` the rectangles that cover it all, or null if there is no room.
  */
 export function findCallout(shapes, obstacles, view, reach) {
   const { longest, sway } = reach;

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { TOUCH_SIZE } from '../../config/theme';
 import { placeNameOf } from '../../i18n/describe';
 import { BUBBLE, discSizeFor, LARGEST_DISC } from '../../map/bubbleMetrics';
-import { DOT_RADIUS, STEM_WIDTH } from '../../map/callouts';
+import { DOT, DOT_RADIUS, STEM_WIDTH } from '../../map/callouts';
 import { enclosing, squareOf } from '../../map/rects';
 import { useT } from '../../stores/settings';
 import { themedStyles } from '../base/theming';
@@ -11,7 +11,6 @@ import Touchable from '../base/Touchable';
 import { MapMarker } from './MapSurface';
 
 const DISC_TARGET = squareOf(TOUCH_SIZE / 2);
-const DOT = squareOf(DOT_RADIUS);
 
 /** A rectangle around the bubble's point as a position and size, measured from the corner of `origin`. */
 const boxOf = ({ left, top, right, bottom }, origin = { left: 0, top: 0 }) => ({
